@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES =
+  '.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation|react-error-boundary';
+
+const createPhoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/test/app/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{scripts,dev,test/node}/**/*.test.js'],
+    },
+  ],
+};
