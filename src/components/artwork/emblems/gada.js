@@ -7,7 +7,7 @@ import {
   transformPath,
 } from '../pathGeometry';
 
-const tiltPath = (path) => transformPath(path, { rotation: 32, x: -1, y: 1.5 });
+const tiltPath = (path) => transformPath(path, { rotation: 32, y: 1, scaleX: 1.06, scaleY: 0.97 });
 
 const HEAD = createSymmetricPath('M0 -30C10 -30 17.5 -23 17.5 -14.5C17.5 -6 10 1 0 1');
 const CENTER_RIB = createEllipse(0, -14.5, 4.4, 15.5);

@@ -1,10 +1,10 @@
 import { createCapsule, createDots, createSymmetricPath, mirrorPath } from '../pathGeometry';
 
-const COCONUT = createSymmetricPath('M0 -38C2 -32 10 -28 10 -18C10 -12 6 -6 0 -6');
+const COCONUT = createSymmetricPath('M0 -38C1.4 -31 11.4 -30 11.4 -19C11.4 -12 6 -6 0 -6');
 const COCONUT_FIBERS = mirrorPath('M0 -34C3.4 -28 5.6 -22 4.6 -12') + 'M0 -34L0 -10';
-const LEAVES = mirrorPath('M2 -4C4 -17 13 -23 24 -26C22 -15 16 -6 2 -4Z');
+const LEAVES = mirrorPath('M2 -4C6 -15 15 -21 26 -23C23 -13 16 -5.6 2 -4Z');
 const LOWER_LEAVES = mirrorPath('M6 -4C15 -13 26 -11 32 -3C24 -1 16 -1.6 6 -4Z');
-const LEAF_VEINS = mirrorPath('M7 -8C11 -14 15 -18 19.6 -21.6M14 -5.4C19 -6.6 23 -6.2 27 -4.8');
+const LEAF_VEINS = mirrorPath('M8 -7.6C12 -12.6 16.6 -16.6 21.4 -19.4M14 -5.4C19 -6.6 23 -6.2 27 -4.8');
 const POT = createSymmetricPath('M0 -2L9 -2C7.6 1 7.6 3 9 5C16 7.6 20 12 20 18C20 26 13 32 7 33L0 33');
 const POT_BAND = 'M-19.6 15C-8 18.4 8 18.4 19.6 15L19.6 20.4C8 24 -8 24 -19.6 20.4Z';
 const BAND_BEADS = mirrorPath(

@@ -1,12 +1,12 @@
 import { createDots, createSymmetricPath, mirrorPath, repeatPath } from '../pathGeometry';
 
-const LEAF = createSymmetricPath('M0 -13C2 -10.6 4 -8.6 4 -6C4 -3.4 2 -1.4 0 0');
+const LEAF = createSymmetricPath('M0 -13C1.4 -10.6 3.4 -8.6 3.4 -6C3.4 -3.4 1.6 -1.4 0 0');
 const SIDE_LEAVES = [
-  { x: 0.6, y: -20, rotation: 48, scale: 0.8 },
-  { x: 0.6, y: -11, rotation: 42, scale: 0.9 },
-  { x: 15, y: -10, rotation: 36, scale: 1.05 },
-  { x: 14, y: -8, rotation: 90, scale: 1 },
-  { x: 7, y: -2.4, rotation: 92, scale: 0.7 },
+  { x: 0.6, y: -22, rotation: 54, scale: 0.78 },
+  { x: 0.6, y: -11.6, rotation: 44, scale: 0.95 },
+  { x: 15, y: -10, rotation: 24, scale: 1.1 },
+  { x: 15, y: -9, rotation: 88, scale: 1.05 },
+  { x: 7, y: -3, rotation: 96, scale: 0.66 },
 ];
 const STEMS = 'M0 4L0 -26' + mirrorPath('M0 3C3 -3 10 -5 15 -10');
 const FLOWER_SPIKE = createDots(1.3, [

@@ -8,7 +8,7 @@ import {
   transformPath,
 } from '../pathGeometry';
 
-const tiltPath = (path) => transformPath(path, { rotation: 48, x: -1, y: -1 });
+const tiltPath = (path) => transformPath(path, { rotation: 48, x: -2, y: -0.5 });
 
 const RESONATOR = createSymmetricPath('M0 2L3.4 2C4 9 15 11 15 23C15 31.6 8 37 0 37');
 const GOURD = createCircle(10.6, -17, 6.6);
