@@ -1,0 +1,23 @@
+import cities from '../data/cities.json';
+import { createSearchIndex, searchIndex } from './search/searchIndex';
+
+export const DEFAULT_CITY_ID = 'new-delhi';
+
+const POPULAR_CITY_IDS = ['new-delhi', 'mumbai', 'varanasi', 'bengaluru', 'kolkata', 'chennai', 'hyderabad', 'ayodhya'];
+
+let cityIndex;
+
+export const listCities = () => cities;
+
+export const findCity = (cityId) => cities.find(({ id }) => id === cityId);
+
+export const listPopularCities = () => POPULAR_CITY_IDS.map(findCity);
+
+/** Matches names and old names first, then states. */
+export function searchCities(query) {
+  cityIndex ??= createSearchIndex(cities, (city) => ({
+    names: [city.name, city.nameHi, ...city.aliases],
+    keywords: [city.state, city.stateHi],
+  }));
+  return searchIndex(cityIndex, query);
+}

@@ -1,0 +1,34 @@
+import { createSearchIndex, searchIndex } from './searchIndex';
+
+const KEYWORDS_BY_CATEGORY = {
+  aarti: ['Aartis', 'आरतियाँ'],
+  chalisa: ['Chalisas'],
+  mantra: ['Mantras', 'Shlokas'],
+  bhajan: ['Bhajans'],
+  stotram: ['Stotrams', 'Stotras', 'Stuti'],
+};
+
+export function createPrayerIndex(prayers, deitiesById) {
+  return createSearchIndex(prayers, (prayer) => {
+    const deity = deitiesById.get(prayer.deityId);
+    return {
+      names: [prayer.titleEn, prayer.titleRoman, prayer.titleHi, ...prayer.alternativeTitles],
+      keywords: [
+        prayer.firstLineRoman,
+        prayer.firstLineHi,
+        ...KEYWORDS_BY_CATEGORY[prayer.category],
+        ...(deity ? [deity.nameEn, deity.nameHi, ...deity.aliases] : []),
+      ],
+    };
+  });
+}
+
+/** Returns `[{ category, prayers }]`, with the category of the best match first. */
+export function searchPrayers(index, query) {
+  const sections = new Map();
+  for (const prayer of searchIndex(index, query)) {
+    if (!sections.has(prayer.category)) sections.set(prayer.category, { category: prayer.category, prayers: [] });
+    sections.get(prayer.category).prayers.push(prayer);
+  }
+  return [...sections.values()];
+}

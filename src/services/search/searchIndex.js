@@ -1,0 +1,70 @@
+import { splitWords, toPhoneticKey } from './phoneticKey';
+
+export const MAX_QUERY_LENGTH = 100;
+
+/** A shorter key occurs inside too many unrelated words: "Ram" would match every stotram. */
+const MIN_INFIX_KEY_LENGTH = 4;
+
+const dropLeadingA = (key) => (key[0] === 'a' ? key.slice(1) : key);
+
+/** Gives the key that the two words have when they are typed without a space. */
+function joinKeys(firstKey, secondKey) {
+  const suffix = dropLeadingA(secondKey);
+  return firstKey + (firstKey.at(-1) === suffix[0] ? suffix.slice(1) : suffix);
+}
+
+/** Lists, for each word, the key from that word to the end of the phrase, each after a space. */
+function serializeKeys(keys) {
+  let joinedKey = '';
+  return keys.reduceRight((text, key) => {
+    joinedKey = joinKeys(key, joinedKey);
+    return ` ${joinedKey}${text}`;
+  }, '');
+}
+
+function memoize(computeValue) {
+  const cache = new Map();
+  return (key) => cache.get(key) ?? cache.set(key, computeValue(key)).get(key);
+}
+
+/** `getFields(item)` returns `{ names, keywords }`, two lists of phrases. Matches in names rank first. */
+export function createSearchIndex(items, getFields) {
+  const getKey = memoize(toPhoneticKey);
+  const getWords = memoize(splitWords);
+  const getPhraseKeys = memoize((phrase) => serializeKeys(getWords(phrase).map(getKey)));
+  const serializePhrases = (phrases) => phrases.filter(Boolean).map(getPhraseKeys).join('');
+  return items.map((item) => {
+    const { names, keywords } = getFields(item);
+    const nameKeys = serializePhrases(names);
+    return {
+      item,
+      literalNames: names.map((name) => ` ${getWords(name).join(' ')} `).join('|'),
+      nameKeys,
+      allKeys: nameKeys + serializePhrases(keywords),
+    };
+  });
+}
+
+const toPattern = (key) => (dropLeadingA(key).length >= MIN_INFIX_KEY_LENGTH ? dropLeadingA(key) : ` ${key}`);
+
+/** Returns the items that match every word of `query` in any order, best match first. */
+export function searchIndex(index, query) {
+  const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
+  const keys = words.map(toPhoneticKey).filter(Boolean);
+  if (keys.length === 0) return [];
+
+  const literalPrefix = ` ${words.join(' ')}`;
+  const wordPatterns = keys.map(toPattern);
+  const joinedPattern = toPattern(keys.reduce(joinKeys));
+  const isMatch = (text) => text.includes(joinedPattern) || wordPatterns.every((pattern) => text.includes(pattern));
+
+  const [wholeWordMatches, prefixMatches, nameMatches, keywordMatches] = [[], [], [], []];
+  for (const { item, literalNames, nameKeys, allKeys } of index) {
+    if (literalNames.includes(literalPrefix)) {
+      (literalNames.includes(`${literalPrefix} `) ? wholeWordMatches : prefixMatches).push(item);
+    } else if (isMatch(allKeys)) {
+      (isMatch(nameKeys) ? nameMatches : keywordMatches).push(item);
+    }
+  }
+  return [...wholeWordMatches, ...prefixMatches, ...nameMatches, ...keywordMatches];
+}
