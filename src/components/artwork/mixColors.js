@@ -8,3 +8,8 @@ export function mixColors(startColor, endColor, ratio) {
   );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
 }
+
+/** Mixes `color` with a warm near-black; `ratio` 0 leaves it unchanged. */
+export function darkenColor(color, ratio) {
+  return mixColors(color, '#0C0604', ratio);
+}

@@ -1,10 +1,9 @@
 import { getDeityColor } from '../deityColors';
 import { getEmblemLayers } from '../emblems';
-import { mixColors } from '../mixColors';
+import { darkenColor, mixColors } from '../mixColors';
 import { createCircle } from '../pathGeometry';
 
 const GOLD = { highlight: '#FFF0BE', base: '#EBC66C', shadow: '#C8963A' };
-const SHADOW_COLOR = '#0C0604';
 const DISC = createCircle(0, 0, 48.6);
 
 /** Below this size in dp, hairlines blur into noise and are omitted. */
@@ -22,8 +21,8 @@ function createGradients(color) {
   ];
   const enamelStops = [
     { offset: 0, color },
-    { offset: 0.5, color: mixColors(color, SHADOW_COLOR, 0.22) },
-    { offset: 1, color: mixColors(color, SHADOW_COLOR, 0.62) },
+    { offset: 0.5, color: darkenColor(color, 0.22) },
+    { offset: 1, color: darkenColor(color, 0.62) },
   ];
   return {
     gold: { type: 'linear', x1: -20, y1: -42, x2: 20, y2: 46, stops: goldStops },
@@ -35,7 +34,7 @@ function createGradients(color) {
 /** Returns the Path props of each layer style. Strokes are relatively heavier at a small `size`, to stay legible. */
 function createLayerStyles(color, size) {
   const strokeWidth = Math.min(1.05 + 42 / size, 2.6);
-  const darkColor = mixColors(color, SHADOW_COLOR, 0.3);
+  const darkColor = darkenColor(color, 0.3);
   return {
     outline: { fill: 'tint', stroke: 'gold', strokeWidth },
     line: { stroke: 'gold', strokeWidth },

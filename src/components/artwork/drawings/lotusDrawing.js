@@ -1,5 +1,5 @@
 import { getDeityColor } from '../deityColors';
-import { mixColors } from '../mixColors';
+import { darkenColor } from '../mixColors';
 import { createCircle, createSymmetricPath, repeatRadially } from '../pathGeometry';
 import { createEmblemDrawing } from './emblemDrawing';
 
@@ -34,7 +34,7 @@ function createRingGradient(innerColor, outerColor) {
 /** Returns the emblem of `deityId` in a ring of petals. The petals are opaque, so any background suits them. */
 export function createLotusDrawing(deityId, size) {
   const color = getDeityColor(deityId);
-  const shadowColor = mixColors(color, '#0C0604', 0.6);
+  const shadowColor = darkenColor(color, 0.6);
   const emblem = createEmblemDrawing(deityId, (size * 50) / RADIUS);
   const strokeWidth = 0.5 + 36 / size;
   return {
