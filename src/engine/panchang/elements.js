@@ -37,6 +37,11 @@ export function findSegmentStart(ephemeris, element, index, nearMs) {
   return findCrossing((instantMs) => element.getDegrees(ephemeris, instantMs), (index * 360) / element.count, nearMs);
 }
 
+export const findSegment = (ephemeris, element, index, nearMs) => ({
+  start: findSegmentStart(ephemeris, element, index, nearMs),
+  end: findSegmentStart(ephemeris, element, index + 1, nearMs),
+});
+
 /** Lists the indexes of the segments that overlap the day from `sunrise` to `nextSunrise`. */
 export function listSegmentIndexes(ephemeris, element, { sunrise, nextSunrise }) {
   const firstIndex = getSegmentIndex(ephemeris, element, sunrise);
