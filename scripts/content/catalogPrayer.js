@@ -3,8 +3,8 @@ function joinVerses(verses, script) {
   return verses.map((verse) => (verse.heading ? `[${verse.heading[script]}]\n` : '') + verse[script]).join('\n\n');
 }
 
-/** Converts a loaded prayer file and its audio fields to a catalog record, without catalogVersion. */
-export function createCatalogPrayer(prayer, audioFields) {
+/** Converts a loaded prayer file to a catalog record, without the audio fields and catalogVersion. */
+export function createCatalogPrayer(prayer) {
   return {
     id: prayer.id,
     category: prayer.category,
@@ -21,6 +21,5 @@ export function createCatalogPrayer(prayer, audioFields) {
     textHi: joinVerses(prayer.verses, 'hi'),
     textRoman: joinVerses(prayer.verses, 'roman'),
     textEn: joinVerses(prayer.verses, 'en'),
-    ...audioFields,
   };
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CATEGORIES } from '../../src/services/prayers/categories';
 import {
   bilingualSchema,
   createIdReferenceSchema,
@@ -10,7 +11,6 @@ import {
 } from './fieldSchemas';
 import { PATHS } from './projectPaths';
 
-const CATEGORIES = ['aarti', 'chalisa', 'mantra', 'stotram', 'bhajan'];
 const LANGUAGES = ['hi', 'sa', 'awa', 'bra', 'mr', 'gu'];
 
 const countLines = (text) => text.split('\n').length;
