@@ -10,8 +10,8 @@ const EARTH_ROTATION_DEGREES_PER_DAY = getMeanSiderealDegrees(J2000_MS + MS_PER_
 
 // Transit n is the instant at which the local hour angle is n × 180°. A body sets after an even (upper) transit and
 // rises after an odd (lower) one, so two consecutive transits bracket each event.
-const SET_PARITY = 0;
-const RISE_PARITY = 1;
+const SET = { transitParity: 0, direction: -1 };
+const RISE = { transitParity: 1, direction: 1 };
 
 /**
  * Returns `findRise(startMs, endMs)` and `findSet(startMs, endMs)`, which give the first such event in that span, or
@@ -39,21 +39,22 @@ export function createHorizon(body, getLongitudeDegrees, lat, lon) {
     return meanTransitMs - excessDegrees * msPerHourAngleDegree;
   }
 
-  function findEvent(parity, startMs, endMs) {
+  function findEvent({ transitParity, direction }, startMs, endMs) {
+    const getSignedAltitudeDegrees = (instantMs) => direction * getUpperLimbAltitudeDegrees(instantMs);
     // The mean transit can precede the true one, so the search begins one transit early.
     const earliestIndex = Math.floor(((startMs - J2000_MS) / msPerHourAngleDegree + hourAngleAtJ2000Degrees) / 180) - 1;
-    for (let index = earliestIndex + modulo(earliestIndex + parity, 2); ; index += 2) {
+    for (let index = earliestIndex + modulo(earliestIndex + transitParity, 2); ; index += 2) {
       const bracketEndMs = getTransitMs(index + 1);
       if (bracketEndMs < startMs) continue;
       const bracketStartMs = getTransitMs(index);
       if (bracketStartMs >= endMs) return null;
-      const rootMs = findRoot(getUpperLimbAltitudeDegrees, bracketStartMs, bracketEndMs, TOLERANCE_MS);
+      const rootMs = findRoot(getSignedAltitudeDegrees, bracketStartMs, bracketEndMs, TOLERANCE_MS);
       if (rootMs !== null && rootMs >= startMs) return rootMs < endMs ? Math.floor(rootMs) : null;
     }
   }
 
   return {
-    findRise: (startMs, endMs) => findEvent(RISE_PARITY, startMs, endMs),
-    findSet: (startMs, endMs) => findEvent(SET_PARITY, startMs, endMs),
+    findRise: (startMs, endMs) => findEvent(RISE, startMs, endMs),
+    findSet: (startMs, endMs) => findEvent(SET, startMs, endMs),
   };
 }

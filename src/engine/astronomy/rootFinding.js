@@ -3,20 +3,21 @@ import { MS_PER_DAY } from '../istDate';
 const DEFAULT_TOLERANCE_MS = 0.01;
 
 /**
- * Returns the instant between `startMs` and `endMs` at which `getValue` is zero, or null when it has the same sign at
- * both. This is regula falsi with the Anderson-Björck step (BIT 13, 1973), which never leaves the bracket.
+ * Returns the instant between `startMs` and `endMs` at which `getValue` rises through zero, or null when it does not.
+ * This is regula falsi with the Anderson-Björck step, which never leaves the bracket.
  */
 export function findRoot(getValue, startMs, endMs, toleranceMs = DEFAULT_TOLERANCE_MS) {
   let oppositeMs = startMs;
   let oppositeValue = getValue(startMs);
   let latestMs = endMs;
   let latestValue = getValue(endMs);
-  if (oppositeValue * latestValue > 0) return null;
+  if (oppositeValue > 0 || latestValue <= 0) return null;
 
   for (;;) {
     const estimateMs = latestMs - (latestValue * (latestMs - oppositeMs)) / (latestValue - oppositeValue);
-    if (!(Math.abs(estimateMs - latestMs) > toleranceMs)) return estimateMs;
+    if (Math.abs(estimateMs - latestMs) <= toleranceMs) return estimateMs;
     const value = getValue(estimateMs);
+    if (value === 0) return estimateMs;
     if (value * latestValue < 0) {
       oppositeMs = latestMs;
       oppositeValue = latestValue;

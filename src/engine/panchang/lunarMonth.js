@@ -11,7 +11,7 @@ const TITHIS_PER_PAKSHA = 15;
 // moon is within 15 hours of the mean one.
 const FIRST_MEAN_NEW_MOON_MS = Date.UTC(2000, 0, 6, 14, 20);
 const SYNODIC_MONTH_MS = 29.530588861 * MS_PER_DAY;
-const NEW_MOON_TOLERANCE_MS = 1000;
+const MAX_NEW_MOON_OFFSET_MS = 0.75 * MS_PER_DAY;
 
 // Month index 0 is Chaitra of 1999, when the Sun's longitude last passed 0° before J2000.
 const VIKRAM_SAMVAT_AT_MONTH_INDEX_0 = 2056;
@@ -23,14 +23,15 @@ export const getMeanNewMoon = (lunation) => FIRST_MEAN_NEW_MOON_MS + lunation * 
 
 /** A month is named after the sign that the Sun enters next after its new moon: Chaitra after Mesha, and so on. */
 function getMonthIndex(lunation) {
-  const meanNewMoon = getMeanNewMoon(lunation);
-  const newMoon = findRoot(
-    (instantMs) => getElongationDegrees(SERIES_EPHEMERIS, instantMs) - lunation * 360,
-    meanNewMoon - MS_PER_DAY,
-    meanNewMoon + MS_PER_DAY,
-    NEW_MOON_TOLERANCE_MS,
-  );
-  return getSegmentIndex(SERIES_EPHEMERIS, SUN_SIGN, newMoon) + 1;
+  const getNextSignIndex = (instantMs) => getSegmentIndex(SERIES_EPHEMERIS, SUN_SIGN, instantMs) + 1;
+  const earliestMs = getMeanNewMoon(lunation) - MAX_NEW_MOON_OFFSET_MS;
+  const latestMs = getMeanNewMoon(lunation) + MAX_NEW_MOON_OFFSET_MS;
+
+  // The true new moon is costly, and matters only when the Sun changes sign near it.
+  const earliestIndex = getNextSignIndex(earliestMs);
+  if (earliestIndex === getNextSignIndex(latestMs)) return earliestIndex;
+  const getExcessDegrees = (instantMs) => getElongationDegrees(SERIES_EPHEMERIS, instantMs) - lunation * 360;
+  return getNextSignIndex(findRoot(getExcessDegrees, earliestMs, latestMs));
 }
 
 /**
