@@ -52,7 +52,7 @@ const buildTables = () => ({
   moonLongitudeArcseconds: truncateSeries(convertElpSeries(elp.L), 0.03),
   moonLatitudeArcseconds: truncateSeries(convertElpSeries(elp.B), 2),
   moonDistanceKm: truncateSeries(convertElpSeries(elp.R), 100),
-  earthLongitudeArcseconds: truncateSeries(convertVsopSeries(vsop.L, ARCSECONDS_PER_RADIAN), 0.03),
+  earthLongitudeArcseconds: truncateSeries(convertVsopSeries(vsop.L, ARCSECONDS_PER_RADIAN), 0.01),
   earthDistanceAu: truncateSeries(convertVsopSeries(vsop.R, 1), 1e-4),
 });
 
