@@ -9,8 +9,10 @@ function parseYamlFile(rootDirectory, filePath) {
     const source = new TextDecoder('utf-8', { fatal: true }).decode(
       fs.readFileSync(path.resolve(rootDirectory, filePath)),
     );
+    // Pasted text brings no-break spaces, which YAML does not treat as white space.
+    const normalizedSource = source.normalize('NFC').replaceAll('\u00a0', ' ');
     // The failsafe schema keeps every scalar a string, so that a title such as 108 needs no quotes.
-    return YAML.parse(source.normalize('NFC'), { schema: 'failsafe' });
+    return YAML.parse(normalizedSource, { schema: 'failsafe' });
   } catch (error) {
     throw new ContentError(`${filePath}: ${error.message}`);
   }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 const NON_DEVANAGARI_PATTERN = /[^\u0900-\u097f\u200c\u200d\n ,-]/u;
 const NON_ASCII_PATTERN = /[^\n -~]/u;
 
-/** Trims each line and collapses each run of spaces, tabs and no-break spaces. */
+/** Trims each line and collapses each run of white space. */
 const normalizeWhitespace = (text) =>
   text
     .trim()

@@ -1,6 +1,6 @@
-import { parseManifest } from '../../src/services/catalog/manifestSchema';
 import { createCatalog } from './catalog';
 import { createCatalogPrayer } from './catalogPrayer';
+import { checkManifest } from './checkManifest';
 import { readJsonFile } from './contentFiles';
 import { listFestivalDates, loadFestivalDetails } from './festivals';
 import { loadPrayers, loadRemovedPrayerIds } from './loadPrayers';
@@ -29,8 +29,7 @@ export async function generateOutputs(rootDirectory, { computeFestivalDates, can
   const prayers = textPrayers.map((prayer) => addAudioFields(prayer, audioMetadata.get(prayer.id)));
 
   const catalog = createCatalog({ prayers, removedPrayerIds, deities }, readJsonFile(rootDirectory, PATHS.catalog));
-  // Throws on a manifest that the app would refuse.
-  parseManifest(catalog);
+  checkManifest(catalog);
 
   return {
     [PATHS.recitations]: formatJsonEntries(new Map(recitations.map(({ key, metadata }) => [key, metadata]))),

@@ -1,0 +1,19 @@
+import { parseManifest } from '../../src/services/catalog/manifestSchema';
+import { ContentError } from './ContentError';
+import { PATHS } from './projectPaths';
+
+// The limit in src/services/catalog/catalogUpdater.js.
+const MAX_MANIFEST_BYTES = 10_000_000;
+
+/** Throws if the app would refuse catalog as a manifest. */
+export function checkManifest(catalog) {
+  const byteCount = Buffer.byteLength(JSON.stringify(catalog));
+  if (byteCount > MAX_MANIFEST_BYTES) {
+    throw new ContentError(`${PATHS.catalog}: expected at most ${MAX_MANIFEST_BYTES} bytes, received ${byteCount}`);
+  }
+  try {
+    parseManifest(catalog);
+  } catch (error) {
+    throw new ContentError(`${PATHS.catalog}: ${error.message}`);
+  }
+}
