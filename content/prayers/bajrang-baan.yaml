@@ -5,7 +5,8 @@ title:
   hi: बजरंग बाण
   roman: Bajrang Baan
   en: Bajrang Baan
-alternativeTitles: [Jai Hanumant Sant Hitkari, जय हनुमंत संत हितकारी, Nishchay Prem Prateeti Te, निश्चय प्रेम प्रतीति ते, Bajrang Ban]
+alternativeTitles:
+  [Jai Hanumant Sant Hitkari, जय हनुमंत संत हितकारी, Nishchay Prem Prateeti Te, निश्चय प्रेम प्रतीति ते, Bajrang Ban]
 occasion:
   hi: इसका पाठ भय या संकट के समय रक्षा के लिए, प्रायः मंगलवार और शनिवार को किया जाता है।
   en: Recited for protection in times of fear or trouble, usually on Tuesdays and Saturdays.
@@ -19,7 +20,7 @@ verses:
     roman: |
       Nishchay prem prateeti te
       Vinay karain sanman
-      Tehi ke karaj sakal shubh
+      Tehi ke kaaraj sakal shubh
       Siddh karain Hanuman
     en: >-
       For those who pray reverently, with firm love and faith, Hanuman brings every good work to
@@ -87,8 +88,8 @@ verses:
       लाह समान लंक जरि गई।
       जय जय धुनि सुरपुर महँ भई ॥८॥
     roman: |
-      Laah saman Lank jari gayi
-      Jai jai dhuni surpur mahan bhai
+      Laah samaan Lank jari gayi
+      Jai jai dhuni surpur mahan bhayi
     en: >-
       Lanka burned like lac, and cries of “Victory, victory!” rang out in the city of the gods.
   - hi: |
@@ -112,7 +113,7 @@ verses:
       सुर समूह समरथ भट नागर ॥११॥
     roman: |
       Jai Giridhar jai jai sukh sagar
-      Sur samooh samrath bhat nagar
+      Sur samooh samrath bhat naagar
     en: >-
       Victory to the bearer of the mountain. Victory, victory to the ocean of joy, the able and
       skilful warrior among the host of gods.
@@ -165,7 +166,7 @@ verses:
       दुख पावत जन केहि अपराधा ॥१७॥
     roman: |
       Jai jai jai Hanumant agadha
-      Dukh pavat jan kehi apradha
+      Dukh paavat jan kehi apradha
     en: >-
       Victory, victory, victory to you, unfathomable Hanuman. For what offence does your servant
       suffer?
@@ -174,7 +175,7 @@ verses:
       नहिं जानत कछु दास तुम्हारा ॥१८॥
     roman: |
       Pooja jap tap nem achara
-      Nahin janat kachhu daas tumhara
+      Nahin jaanat kachhu daas tumhara
     en: >-
       Your servant knows nothing of worship, chanting, austerity, observance or rules of conduct.
   - hi: |
@@ -327,7 +328,7 @@ verses:
     roman: |
       Prem prateetihin Kapi bhajai
       Sada dharai ur dhyan
-      Tehi ke karaj sakal shubh
+      Tehi ke kaaraj sakal shubh
       Siddh karain Hanuman
     en: >-
       For one who worships him with love and faith, and always holds him in the heart, Hanuman

@@ -95,8 +95,8 @@ verses:
       जेहि प्रकार सुत प्रेम लहै ॥६॥
     roman: |
       Upja jab gyana Prabhu musukana
-      Charit bahut bidhi keenh chahai
-      Kahi katha suhai maatu bujhai
+      Charit bahut bidhi kinh chahai
+      Kahi katha suhai matu bujhaai
       Jehi prakar sut prem lahai
     en: >-
       When this knowledge dawned in her, the Lord smiled, for he wished to perform deeds of many

@@ -45,7 +45,7 @@ verses:
       दरश करत जन अति सुख पावे ॥४॥
     roman: |
       Roop Matu ko adhik suhave
-      Darash karat jan ati sukh pave
+      Darash karat jan ati sukh paave
     en: >-
       Your form is most lovely, Mother, and those who behold it find great joy.
   - hi: |
@@ -76,7 +76,7 @@ verses:
       शिव योगी तुम्हरे गुण गावें।
       ब्रह्मा विष्णु तुम्हें नित ध्यावें ॥८॥
     roman: |
-      Shiv yogi tumhare gun gaven
+      Shiv yogi tumhare gun gaaven
       Brahma Vishnu tumhein nit dhyaven
     en: >-
       Shiva and the yogis sing your praises. Brahma and Vishnu meditate on you always.
@@ -93,7 +93,7 @@ verses:
       परगट भई फाड़कर खंबा ॥१०॥
     roman: |
       Dharyo roop Narsinh ko Amba
-      Pargat bhai phaadkar khamba
+      Pargat bhayi phaadkar khamba
     en: >-
       Mother, you took the form of Narasimha and appeared, splitting the pillar.
   - hi: |
@@ -174,7 +174,7 @@ verses:
       तिहूँ लोक में डंका बाजत ॥२०॥
     roman: |
       Nagarkot mein tumhin virajat
-      Tihun lok mein danka bajat
+      Tihun lok mein danka baajat
     en: >-
       It is you who are enthroned at Nagarkot, and the drum of your fame sounds through the three
       worlds.
@@ -207,7 +207,7 @@ verses:
       भई सहाय मातु तुम तब तब ॥२४॥
     roman: |
       Pari gaadh santan par jab jab
-      Bhai sahay Matu tum tab tab
+      Bhayi sahay Matu tum tab tab
     en: >-
       Whenever hardship has fallen on the saints, Mother, you have come to their aid.
   - hi: |
@@ -231,7 +231,7 @@ verses:
       प्रेम भक्ति से जो यश गावें।
       दुख दारिद्र निकट नहिं आवें ॥२७॥
     roman: |
-      Prem bhakti se jo yash gaven
+      Prem bhakti se jo yash gaaven
       Dukh daridra nikat nahin aaven
     en: >-
       Sorrow and poverty do not come near those who sing your glory with love and devotion.
@@ -289,8 +289,8 @@ verses:
       भई प्रसन्न आदि जगदंबा।
       दई शक्ति नहिं कीन विलंबा ॥३४॥
     roman: |
-      Bhai prasann aadi Jagdamba
-      Dai shakti nahin keen vilamba
+      Bhayi prasann aadi Jagdamba
+      Dayi shakti nahin keen vilamba
     en: >-
       The primal Mother of the world was pleased, and gave him strength without delay.
   - hi: |
@@ -338,8 +338,8 @@ verses:
       दुर्गा चालीसा जो कोई गावै।
       सब सुख भोग परमपद पावै ॥४०॥
     roman: |
-      Durga Chalisa jo koi gavai
-      Sab sukh bhog parampad pavai
+      Durga Chalisa jo koi gaavai
+      Sab sukh bhog parampad paavai
     en: >-
       Whoever sings the Durga Chalisa enjoys every happiness and attains the highest state.
   - hi: |

@@ -57,7 +57,7 @@ verses:
       माता जाकी पार्वती, पिता महादेवा ॥४॥
       जय गणेश, जय गणेश, जय गणेश देवा॥
     roman: |
-      Sur Shyam sharan aaye, saphal keeje seva
+      Soor Shyam sharan aaye, saphal keeje seva
       Mata jaaki Parvati, pita Mahadeva
       Jai Ganesh, jai Ganesh, jai Ganesh Deva
     en: >-

@@ -78,7 +78,7 @@ verses:
       चरण पादुका मुनि मन राजित ॥६॥
     roman: |
       Sundar pitambar tan sajit
-      Charan paduka muni man rajit
+      Charan paduka muni man raajit
     en: >-
       Beautiful yellow robes adorn your body, and the sandals of your feet are enshrined in the
       hearts of sages.
@@ -169,7 +169,7 @@ verses:
       बनि शिशु रुदन जबहिं तुम ठाना।
       लखि मुख सुख नहिं गौरि समाना ॥१७॥
     roman: |
-      Bani shishu rudan jabahin tum thana
+      Bani shishu rudan jabahin tum thaana
       Lakhi mukh sukh nahin Gauri samana
     en: >-
       When you became a baby and began to cry, Gauri saw your face and could not contain her joy.
@@ -177,7 +177,7 @@ verses:
       सकल मगन सुख मंगल गावहिं।
       नभ ते सुरन सुमन वर्षावहिं ॥१८॥
     roman: |
-      Sakal magan sukh mangal gavahin
+      Sakal magan sukh mangal gaavahin
       Nabh te suran suman varshavahin
     en: >-
       All were lost in happiness and sang songs of blessing, and the gods rained flowers from the
@@ -260,7 +260,7 @@ verses:
       काटि चक्र सो गज शिर लाये ॥२८॥
     roman: |
       Turat Garud chadhi Vishnu sidhaye
-      Kaati chakra so gaj shir laye
+      Kaati chakra so gaj shir laaye
     en: >-
       At once Vishnu mounted Garuda and set out. He cut off an elephant's head with his discus and
       brought it back.

@@ -77,7 +77,7 @@ verses:
       मुक्ति को पाता ॥४॥
       ॐ जय गंगे माता॥
     roman: |
-      Aarti maatu tumhari
+      Aarti matu tumhari
       Jo nar nit gaata
       Sevak vahi sahaj mein
       Mukti ko paata

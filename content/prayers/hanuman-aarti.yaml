@@ -30,7 +30,7 @@ verses:
       Jaake bal se girivar kaanpai
       Rog dosh jaake nikat na jhaanpai
       Anjaniputra maha baldai
-      Santan ke prabhu sada sahai
+      Santan ke prabhu sada sahaai
       Aarti kijai Hanuman lala ki
     en: >-
       Great mountains tremble at his strength; sickness and evil do not come near him. The son
@@ -43,7 +43,7 @@ verses:
       आरती कीजै हनुमान लला की॥
     roman: |
       De beera Raghunath pathaye
-      Lanka jaari Siya sudhi laaye
+      Lanka jaari Seeya sudhi laaye
       Lanka so kot samudra si khaai
       Jaat Pavansut baar na laai
       Aarti kijai Hanuman lala ki

@@ -73,15 +73,15 @@ verses:
       कानन कुंडल कुंचित केसा ॥४॥
     roman: |
       Kanchan baran biraj subesa
-      Kanan kundal kunchit kesa
+      Kaanan kundal kunchit kesa
     en: >-
       Golden in hue, you shine in fine attire, with rings in your ears and curling hair.
   - hi: |
       हाथ बज्र औ ध्वजा बिराजै।
       काँधे मूँज जनेऊ साजै ॥५॥
     roman: |
-      Haath bajra au dhvaja birajai
-      Kandhe moonj janeu sajai
+      Haath bajra au dhwaja birajai
+      Kandhe moonj janeu saajai
     en: >-
       The thunderbolt and the banner shine in your hands, and a sacred thread of munja grass adorns
       your shoulder.
@@ -130,8 +130,8 @@ verses:
       लाय सजीवन लखन जियाये।
       श्रीरघुबीर हरषि उर लाये ॥११॥
     roman: |
-      Laay Sajivan Lakhan jiyaye
-      Shri Raghubir harashi ur laye
+      Laay Sajeevan Lakhan jiyaye
+      Shri Raghubir harashi ur laaye
     en: >-
       You brought the life-giving herb and revived Lakshman, and Ram joyfully held you to his heart.
   - hi: |
@@ -146,7 +146,7 @@ verses:
       सहस बदन तुम्हरो जस गावैं।
       अस कहि श्रीपति कंठ लगावैं ॥१३॥
     roman: |
-      Sahas badan tumharo jas gavain
+      Sahas badan tumharo jas gaavain
       As kahi Shripati kanth lagavain
     en: >-
       “The thousand-mouthed Shesh sings your glory.” So saying, the Lord of Shri embraces you.
@@ -269,7 +269,7 @@ verses:
       सोइ अमित जीवन फल पावै ॥२८॥
     roman: |
       Aur manorath jo koi lavai
-      Soi amit jeevan phal pavai
+      Soi amit jeevan phal paavai
     en: >-
       Whoever brings any other wish to you receives the boundless fruit of life.
   - hi: |
@@ -301,7 +301,7 @@ verses:
       राम रसायन तुम्हरे पासा।
       सदा रहो रघुपति के दासा ॥३२॥
     roman: |
-      Ram rasayan tumhare pasa
+      Ram rasayan tumhare paasa
       Sada raho Raghupati ke dasa
     en: >-
       You hold the elixir of devotion to Ram, and remain for ever the servant of the Lord of the
@@ -310,7 +310,7 @@ verses:
       तुम्हरे भजन राम को पावै।
       जनम जनम के दुख बिसरावै ॥३३॥
     roman: |
-      Tumhare bhajan Ram ko pavai
+      Tumhare bhajan Ram ko paavai
       Janam janam ke dukh bisravai
     en: >-
       By worshipping you one reaches Ram and forgets the sorrows of birth after birth.

@@ -38,7 +38,7 @@ verses:
     roman: |
       Bhagat kaaran roop Narhari
       Dharyo aap sareer
-      Hiranyakus maari leenhon
+      Hiranyakus maari linhon
       Dharyo naahin dheer
       Hari tum haro jan ki bheer
     en: >-

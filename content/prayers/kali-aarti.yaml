@@ -70,7 +70,7 @@ verses:
       Taruni roop anoop dhare
       Mata hokar putra khilavai
       Kahin bharya bhog kare
-      Shukra sukhdai sada sahai
+      Shukra sukhdai sada sahaai
       Sant khade jaikar kare
       Santan pratipali sada khushali
       Jai Kali kalyan kare
@@ -111,7 +111,7 @@ verses:
       जय काली कल्याण करे॥
     roman: |
       Khadg khapar traishool haath liye
-      Raktbeej koon bhasm kare
+      Raktabeej koon bhasm kare
       Shumbh Nishumbh kshanahi mein maare
       Mahishasur ko pakad dale
       Aadit vaari aadi Bhavani
@@ -180,7 +180,7 @@ verses:
       Shivshankar Hari dhyan kare
       Indra Krishna teri karain aarti
       Chamar Kuber dulay kare
-      Jai janani jai maatu Bhavani
+      Jai janani jai matu Bhavani
       Achal bhavan mein rajya kare
       Santan pratipali sada khushali
       Jai Kali kalyan kare

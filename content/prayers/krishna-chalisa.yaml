@@ -55,7 +55,7 @@ verses:
       जय प्रभु भक्तन के दृग तारे ॥२॥
     roman: |
       Jai Yashuda sut Nand dulare
-      Jai Prabhu bhaktan ke drig tare
+      Jai Prabhu bhaktan ke drig taare
     en: >-
       Victory to Yashoda's son, the darling of Nand. Victory to the Lord, the light of his devotees'
       eyes.
@@ -105,7 +105,7 @@ verses:
       राजित राजिव नयन विशाला।
       मोर मुकुट वैजंती माला ॥८॥
     roman: |
-      Rajit rajiv nayan vishala
+      Raajit rajiv nayan vishala
       Mor mukut Vaijanti mala
     en: >-
       Your large lotus eyes shine. You wear a crown of peacock feathers and the Vaijayanti garland.
@@ -229,7 +229,7 @@ verses:
       लाये षट दश सहस कुमारी ॥२३॥
     roman: |
       Bhaumasur Mur daitya sanhari
-      Laye shat dash sahas kumari
+      Laaye shat dash sahas kumari
     en: >-
       You slew the demons Bhaumasur and Mura, and brought away sixteen thousand maidens.
   - hi: |

@@ -88,7 +88,7 @@ verses:
       आरती कुंजबिहारी की,
       श्री गिरधर कृष्ण मुरारी की॥
     roman: |
-      Jahan te pragat bhai Ganga
+      Jahan te pragat bhayi Ganga
       Sakal-mal-harini Shri Ganga
       Smaran te hot moh-bhanga
       Basi Shiv sees, jata ke beech

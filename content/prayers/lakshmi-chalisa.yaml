@@ -5,7 +5,8 @@ title:
   hi: श्री लक्ष्मी चालीसा
   roman: Shri Lakshmi Chalisa
   en: Lakshmi Chalisa
-alternativeTitles: [Matu Lakshmi Kari Kripa, मातु लक्ष्मी करि कृपा, Sindhu Suta Main Sumiraun Tohi, सिंधु सुता मैं सुमिरौं तोही, Laxmi Chalisa]
+alternativeTitles:
+  [Matu Lakshmi Kari Kripa, मातु लक्ष्मी करि कृपा, Sindhu Suta Main Sumiraun Tohi, सिंधु सुता मैं सुमिरौं तोही, Laxmi Chalisa]
 author:
   hi: रामदास
   en: Ramdas
@@ -47,7 +48,7 @@ verses:
       जय जननि जगदंबिका॥
     roman: |
       Yahi mor ardas
-      Haath jod vinti karun
+      Haath jod vinti karoon
       Sab vidhi karau suvas
       Jai janani Jagdambika
     en: >-
@@ -66,7 +67,7 @@ verses:
       तुम समान नहिं कोई उपकारी।
       सब विधि पुरवहु आस हमारी ॥२॥
     roman: |
-      Tum saman nahin koi upkari
+      Tum samaan nahin koi upkari
       Sab vidhi puravahu aas hamari
     en: >-
       There is no benefactor like you. Fulfil my hopes in every way.
@@ -213,7 +214,7 @@ verses:
       मन इच्छित पावै फल सोई ॥२०॥
     roman: |
       Tako koi kasht na hoi
-      Man ichchhit pavai phal soi
+      Man ichchhit paavai phal soi
     en: >-
       suffers no hardship, and receives the very fruit that the heart desires.
   - hi: |
@@ -238,7 +239,7 @@ verses:
       पुत्र आदि धन संपत्ति पावै ॥२३॥
     roman: |
       Tako koi na rog satavai
-      Putra aadi dhan sampatti pavai
+      Putra aadi dhan sampatti paavai
     en: >-
       is troubled by no illness, and gains children, wealth and property.
   - hi: |
@@ -270,7 +271,7 @@ verses:
       सुख संपत्ति बहुत सी पावै।
       कमी नहीं काहू की आवै ॥२७॥
     roman: |
-      Sukh sampatti bahut si pavai
+      Sukh sampatti bahut si paavai
       Kami nahin kahu ki aavai
     en: >-
       Such a person gains great happiness and wealth, and lacks for nothing.
@@ -353,7 +354,7 @@ verses:
       सब जानत हो अपने मन में ॥३७॥
     roman: |
       Nahin mohi gyan buddhi hai tan mein
-      Sab janat ho apne man mein
+      Sab jaanat ho apne man mein
     en: >-
       There is no knowledge or wisdom in me. You know it all in your heart.
   - hi: |

@@ -42,7 +42,7 @@ verses:
       मैया मोरी मैं नहिं माखन खायो॥
     roman: |
       Main balak bahinyan ko chhoto
-      Chheenko kihi bidhi paayo
+      Chheenko kihi bidhi payo
       Gwal baal sab bair pare hain
       Barbas mukh laptayo
       Maiya mori main nahin makhan khayo

@@ -46,7 +46,7 @@ verses:
       मेरे तो गिरधर गोपाल,
       दूसरो न कोई॥
     roman: |
-      Chhaandi dai kul ki kaani
+      Chhaandi dayi kul ki kaani
       Kaha karihai koi
       Santan dhig baithi baithi
       Loklaaj khoi
@@ -64,7 +64,7 @@ verses:
       दूसरो न कोई॥
     roman: |
       Chunri ke kiye took
-      Odh leenhin loi
+      Odh linhin loi
       Moti moonge utaar
       Banmala poi
       Mere to Girdhar Gopal
@@ -82,7 +82,7 @@ verses:
     roman: |
       Ansuvan jal seenchi seenchi
       Prem beli boi
-      Ab to bel phail gai
+      Ab to bel phail gayi
       Aanand phal hoi
       Mere to Girdhar Gopal
       Doosro na koi

@@ -24,7 +24,7 @@ verses:
       Om jai Jagdish Hare
       Swami jai Jagdish Hare
       Bhakt janon ke sankat
-      Das janon ke sankat
+      Daas janon ke sankat
       Kshan mein door kare
       Om jai Jagdish Hare
     en: >-

@@ -35,7 +35,7 @@ verses:
       पायो जी मैंने राम रतन धन पायो॥
     roman: |
       Janam-janam ki poonji paai
-      Jag mein sabahi khovayo
+      Jag mein sabhi khovayo
       Payo ji maine Ram ratan dhan payo
     en: >-
       I have gained the wealth of many lifetimes, though I have lost all that belongs to the

@@ -32,7 +32,7 @@ verses:
       कंचन करत खरो ॥१॥
       प्रभु मेरे अवगुन चित न धरो॥
     roman: |
-      Ik loha puja mein raakhat
+      Ik loha pooja mein raakhat
       Ik ghar badhik paro
       Yah dubidha paaras nahin jaanat
       Kanchan karat kharo
@@ -63,7 +63,7 @@ verses:
       प्रभु मेरे अवगुन चित न धरो॥
     roman: |
       Ek jeev ik Brahm kahavat
-      Sur Syam jhagro
+      Soor Syam jhagro
       Abki ber mohi paar utaro
       Nahin pan jaat taro
       Prabhu mere avagun chit na dharo

@@ -75,8 +75,8 @@ verses:
       ब्रह्मादिक तव पार न पावैं।
       सदा ईश तुम्हरो यश गावैं ॥८॥
     roman: |
-      Brahmadik tav paar na pavain
-      Sada Ish tumharo yash gavain
+      Brahmadik tav paar na paavain
+      Sada Ish tumharo yash gaavain
     en: >-
       Brahma and the other gods cannot fathom you. Shiva always sings your glory.
   - hi: |
@@ -84,14 +84,14 @@ verses:
       तुम भक्तन की लज्जा राखी ॥९॥
     roman: |
       Chariu Ved bharat hain sakhi
-      Tum bhaktan ki lajja rakhi
+      Tum bhaktan ki lajja raakhi
     en: >-
       All four Vedas bear witness that you have upheld the honour of your devotees.
   - hi: |
       गुण गावत शारद मन माहीं।
       सुरपति ताको पार न पाहीं ॥१०॥
     roman: |
-      Gun gavat Sharad man mahin
+      Gun gaavat Sharad man mahin
       Surpati tako paar na pahin
     en: >-
       Saraswati sings your virtues in her heart, and the lord of the gods cannot find their end.
@@ -131,8 +131,8 @@ verses:
       फूल समान रहत सो भारा।
       पावत कोउ न तुम्हरो पारा ॥१५॥
     roman: |
-      Phool saman rahat so bhara
-      Pavat kou na tumharo para
+      Phool samaan rahat so bhara
+      Paavat kou na tumharo para
     en: >-
       That burden is as light to him as a flower. No one can find your limit.
   - hi: |
@@ -179,7 +179,7 @@ verses:
       सीता राम पुनीता गायो।
       भुवनेश्वरी प्रभाव दिखायो ॥२१॥
     roman: |
-      Sita Ram punita gayo
+      Sita Ram punita gaayo
       Bhuvaneshwari prabhav dikhayo
     en: >-
       She is sung of as Ram's pure Sita, and she showed her power as Queen of the universe.
@@ -187,7 +187,7 @@ verses:
       घट सों प्रकट भई सो आई।
       जाको देखत चंद्र लजाई ॥२२॥
     roman: |
-      Ghat son prakat bhai so aai
+      Ghat son prakat bhayi so aai
       Jako dekhat chandra lajaai
     en: >-
       She came forth from an earthen pot, and at the sight of her the moon is put to shame.
@@ -220,7 +220,7 @@ verses:
       रचत न लागत पल की बारा ॥२६॥
     roman: |
       Ichchha te kotin sansara
-      Rachat na lagat pal ki bara
+      Rachat na laagat pal ki bara
     en: >-
       By your will you create millions of worlds without a moment's delay.
   - hi: |
@@ -288,8 +288,8 @@ verses:
       सत्य भजन तुम्हरो जो गावै।
       सो निश्चय चारों फल पावै ॥३४॥
     roman: |
-      Satya bhajan tumharo jo gavai
-      So nishchay charon phal pavai
+      Satya bhajan tumharo jo gaavai
+      So nishchay charon phal paavai
     en: >-
       Whoever sings your praise in truth surely gains all four fruits of life.
   - hi: |
@@ -355,7 +355,7 @@ verses:
       मनवांछित फल पावे सोई ॥४२॥
     roman: |
       Aur aas man mein jo hoi
-      Manvanchhit phal pave soi
+      Manvanchhit phal paave soi
     en: >-
       Whatever other hope is in the heart, that person receives the fruit desired.
   - hi: |
@@ -371,7 +371,7 @@ verses:
       सो नर सकल सिद्धता पावै ॥४४॥
     roman: |
       Saag patra so bhog lagavai
-      So nar sakal siddhata pavai
+      So nar sakal siddhata paavai
     en: >-
       and sets even simple greens before you as food, attains every perfection.
   - hi: |
@@ -387,8 +387,8 @@ verses:
       श्री हरिदास कहै अरु गावै।
       सो बैकुंठ धाम को पावै ॥४६॥
     roman: |
-      Shri Haridas kahai aru gavai
-      So Baikunth dhaam ko pavai
+      Shri Haridas kahai aru gaavai
+      So Baikunth dhaam ko paavai
     en: >-
       So Haridas says and sings: such a one attains the abode of Vaikuntha.
   - heading: { hi: दोहा, roman: Doha, en: Doha }

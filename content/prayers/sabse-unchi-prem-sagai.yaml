@@ -38,7 +38,7 @@ verses:
     roman: |
       Joothe phal Sabri ke khaaye
       Bahu bidhi swad batai
-      Prem ke bas nrip seva keenhin
+      Prem ke bas nrip seva kinhin
       Aap bane Hari naai
       Sabson oonchi prem sagai
     en: >-
@@ -51,7 +51,7 @@ verses:
       भूलि गए ठकुराई ॥३॥
       सबसों ऊँची प्रेम सगाई॥
     roman: |
-      Rajasu-jagya Judhishthir keenhon
+      Rajasu-jagya Judhishthir kinhon
       Taamein joonth uthai
       Prem ke bas Parath rath haankyo
       Bhooli gaye thakurai
@@ -68,8 +68,8 @@ verses:
     roman: |
       Aisi preeti badhi Brindaban
       Gopin naach nachai
-      Sur koor ihi laayak naahin
-      Kahan lagi karaun badai
+      Soor koor ihi laayak nahin
+      Kahan lagi karaun badaai
       Sabson oonchi prem sagai
     en: >-
       Such love grew in Vrindavan that the milkmaids made him dance. Sur is dull and unworthy of

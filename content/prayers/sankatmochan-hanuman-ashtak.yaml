@@ -5,7 +5,15 @@ title:
   hi: संकटमोचन हनुमानाष्टक
   roman: Sankatmochan Hanumanashtak
   en: Sankatmochan Hanuman Ashtak
-alternativeTitles: [Hanuman Ashtak, हनुमान अष्टक, Sankat Mochan Naam Tiharo, संकटमोचन नाम तिहारो, Baal Samay Rabi Bhakshi Liyo, बाल समय रबि भक्षि लियो]
+alternativeTitles:
+  [
+    Hanuman Ashtak,
+    हनुमान अष्टक,
+    Sankat Mochan Naam Tiharo,
+    संकटमोचन नाम तिहारो,
+    Baal Samay Rabi Bhakshi Liyo,
+    बाल समय रबि भक्षि लियो,
+  ]
 author:
   hi: गोस्वामी तुलसीदास
   en: Goswami Tulsidas
@@ -30,7 +38,7 @@ verses:
       Yah sankat kahu son jaat na taro
       Devan aani kari binti tab
       Chhaandi diyo Rabi kasht nivaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       As a child you swallowed the sun, and darkness fell on all three worlds. The world was
@@ -53,7 +61,7 @@ verses:
       Chahiya kaun bichar bicharo
       Kai dwij roop livay Mahaprabhu
       So tum daas ke sok nivaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       In fear of Bali, whom a great sage had cursed, the monkey king Sugriv lived on the mountain.
@@ -74,10 +82,10 @@ verses:
       Angad ke sang len gaye Siya
       Khoj Kapis yah bain ucharo
       Jeevat na bachihau ham so ju
-      Bina sudhi laye ihan pagu dharo
+      Bina sudhi laaye ihan pagu dharo
       Heri thake tat sindhu sabai tab
       Laay Siya-sudhi pran ubaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       When you went with Angad in search of Sita, the monkey king declared, “You will not escape me
@@ -94,13 +102,13 @@ verses:
       को नहिं जानत है जग में कपि
       संकटमोचन नाम तिहारो ॥४॥
     roman: |
-      Ravan traas dai Siya ko sab
+      Ravan traas dayi Siya ko sab
       Rakshasi son kahi sok nivaro
       Tahi samay Hanuman Mahaprabhu
       Jaay maha rajnichar maaro
       Chahat Seeya asok son aagi su
       Dai Prabhu mudrika sok nivaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       Ravan tormented Sita with all his demonesses, and she begged them to end her grief. At that
@@ -121,9 +129,9 @@ verses:
       Pran taje sut Ravan maaro
       Lai grih baidya Sushen samet
       Tabai giri Dron su beer uparo
-      Aani Sajivan haath dai tab
+      Aani Sajeevan haath dayi tab
       Lachhiman ke tum pran ubaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       An arrow shot by Ravan's son struck Lakshman in the chest, and his life was ebbing away. You
@@ -146,7 +154,7 @@ verses:
       Moh bhayo yah sankat bharo
       Aani Khages tabai Hanuman ju
       Bandhan kaati sutraas nivaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       Ravan fought a war of stealth and cast the serpent noose over them all. The whole army, and
@@ -164,12 +172,12 @@ verses:
       संकटमोचन नाम तिहारो ॥७॥
     roman: |
       Bandhu samet jabai Ahiravan
-      Lai Raghunath patal sidharo
+      Lai Raghunath pataal sidharo
       Debihin pooji bhali bidhi son bali
       Deu sabai mili mantra bicharo
       Jaay sahay bhayo tab hi
       Ahiravan sainya samet sanharo
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       When Ahiravan carried Ram and his brother off to the netherworld, the demons all resolved to
@@ -192,7 +200,7 @@ verses:
       Jo tumson nahin jaat hai taro
       Begi haro Hanuman Mahaprabhu
       Jo kachhu sankat hoy hamaro
-      Ko nahin janat hai jag mein Kapi
+      Ko nahin jaanat hai jag mein Kapi
       Sankatmochan naam tiharo
     en: >-
       You have done great deeds for the gods. Brave and mighty Lord, look and consider: what trouble

@@ -101,7 +101,7 @@ verses:
       जय सरस्वती माता॥
     roman: |
       Dhoop deep phal meva
-      Puja sweekar karo
+      Pooja sweekar karo
       Gyan-chakshu de Mata
       Sab gun-gyan bharo
       Jai Saraswati Mata

@@ -85,10 +85,10 @@ verses:
       फिर अस्तुति कीन्हीं ॥४॥
       जय लक्ष्मीरमणा॥
     roman: |
-      Vaishya manorath paayo
-      Shraddha taj deenhin
+      Vaishya manorath payo
+      Shraddha taj dinhin
       So phal bhogyo Prabhuji
-      Phir astuti keenhin
+      Phir astuti kinhin
       Jai Lakshmi Ramana
     en: >-
       A merchant gained his wish and then gave up his faith. He suffered the fruit of it, Lord,
@@ -102,7 +102,7 @@ verses:
     roman: |
       Bhav-bhakti ke kaaran
       Chhin-chhin roop dharyo
-      Shraddha dhaaran keeni
+      Shraddha dharan keeni
       Tinko kaaj saryo
       Jai Lakshmi Ramana
     en: >-
@@ -117,7 +117,7 @@ verses:
     roman: |
       Gwal-baal sang raja
       Van mein bhakti kari
-      Manvanchhit phal deenhon
+      Manvanchhit phal dinhon
       Deendayalu Hari
       Jai Lakshmi Ramana
     en: >-

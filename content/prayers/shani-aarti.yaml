@@ -33,7 +33,7 @@ verses:
     roman: |
       Shyam ang vakra drishti
       Chaturbhuja dhari
-      Neelambar dhaar naath
+      Neelambar dhaar nath
       Gaj ki asvari
       Jai jai Shri Shanidev
       Bhaktan hitkari

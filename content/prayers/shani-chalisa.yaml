@@ -54,7 +54,7 @@ verses:
       माथे रतन मुकुट छवि छाजै ॥२॥
     roman: |
       Chari bhuja tanu shyam virajai
-      Mathe ratan mukut chhavi chhajai
+      Maathe ratan mukut chhavi chhajai
     en: >-
       You are splendid with four arms and a dark body, and a jewelled crown adorns your head.
   - hi: |
@@ -335,7 +335,7 @@ verses:
       जो यह शनि चरित्र नित गावै।
       कबहुँ न दशा निकृष्ट सतावै ॥३६॥
     roman: |
-      Jo yah Shani charitra nit gavai
+      Jo yah Shani charitra nit gaavai
       Kabahun na dasha nikrisht satavai
     en: >-
       Whoever sings this story of Shani every day is never troubled by evil times.
@@ -360,7 +360,7 @@ verses:
       दीप दान दै बहु सुख पावत ॥३९॥
     roman: |
       Peepal jal Shani divas chadhavat
-      Deep daan dai bahu sukh pavat
+      Deep daan dai bahu sukh paavat
     en: >-
       and on Saturday offers water to the peepal tree and gives a lamp, finds great happiness.
   - hi: |

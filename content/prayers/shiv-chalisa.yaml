@@ -41,7 +41,7 @@ verses:
       कानन कुंडल नागफनी के ॥२॥
     roman: |
       Bhaal chandrama sohat neeke
-      Kanan kundal nagphani ke
+      Kaanan kundal nagphani ke
     en: >-
       The moon shines beautifully on your brow, and hooded serpents are the rings in your ears.
   - hi: |
@@ -63,10 +63,10 @@ verses:
       A tiger's skin is your splendid garment. The sight of your beauty enchants the hearts of the
       serpents.
   - hi: |
-      मैना मातु की हवे दुलारी।
+      मैना मातु की ह्वै दुलारी।
       बाम अंग सोहत छवि न्यारी ॥५॥
     roman: |
-      Maina matu ki have dulari
+      Maina matu ki hvai dulari
       Baam ang sohat chhavi nyari
     en: >-
       Parvati, the darling of Mother Maina, graces your left side with matchless beauty.
@@ -353,7 +353,7 @@ verses:
       अंत धाम शिवपुर में पावे ॥४०॥
     roman: |
       Janm janm ke paap nasave
-      Ant dhaam Shivpur mein pave
+      Ant dhaam Shivpur mein paave
     en: >-
       destroys the sins of birth after birth, and at the last finds a home in Shiva's city.
   - hi: |

@@ -72,7 +72,7 @@ verses:
     roman: |
       Lambodar pitambar phanivarbandhana
       Saral sond Vakratund trinayana
-      Das Ramacha vaat pahe sadana
+      Daas Ramacha vaat pahe sadana
       Sankati pavave, nirvani rakshave
       Survarvandana
       Jai Dev jai Dev jai Mangalmurti

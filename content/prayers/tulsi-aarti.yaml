@@ -71,7 +71,7 @@ verses:
       जय जय तुलसी माता॥
     roman: |
       Lekar janm vijan mein
-      Aayi divya bhavan mein
+      Aai divya bhavan mein
       Manav lok tumhin se
       Sukh sampati paata
       Jai jai Tulsi Mata

@@ -32,7 +32,7 @@ verses:
       Gaur syam mukh nirkhan kijai
       Prem swaroop nayan bhar pijai
       Rabi sasi koti badan ki sobha
-      Taahi dekhi mero man lobha
+      Tahi dekhi mero man lobha
       Aarti Jugalkisor ki kijai
     en: >-
       Gaze on their faces, one fair and one dark, and let your eyes drink their fill of love's
