@@ -7,7 +7,12 @@ const POPULAR_CITY_IDS = ['new-delhi', 'mumbai', 'varanasi', 'bengaluru', 'kolka
 
 let cityIndex;
 
-export const listCities = () => cities;
+/** In the alphabetical order of `language`; the data file is in English order. */
+export function listCities(language) {
+  if (language !== 'hi') return cities;
+  const { compare } = new Intl.Collator('hi');
+  return [...cities].sort((first, second) => compare(first.nameHi, second.nameHi));
+}
 
 export const findCity = (cityId) => cities.find(({ id }) => id === cityId);
 

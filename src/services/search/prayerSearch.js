@@ -8,7 +8,9 @@ const KEYWORDS_BY_CATEGORY = {
   stotram: ['Stotrams', 'Stotras', 'Stuti'],
 };
 
-export function createPrayerIndex(prayers, deitiesById) {
+const indexesByPrayerList = new WeakMap();
+
+function createPrayerIndex(prayers, deitiesById) {
   return createSearchIndex(prayers, (prayer) => {
     const deity = deitiesById.get(prayer.deityId);
     return {
@@ -21,6 +23,12 @@ export function createPrayerIndex(prayers, deitiesById) {
       ],
     };
   });
+}
+
+/** Builds the index once for each `prayers` array; a catalog update replaces that array. */
+export function getPrayerIndex(prayers, deitiesById) {
+  if (!indexesByPrayerList.has(prayers)) indexesByPrayerList.set(prayers, createPrayerIndex(prayers, deitiesById));
+  return indexesByPrayerList.get(prayers);
 }
 
 /** Returns `[{ category, prayers }]`, with the category of the best match first. */

@@ -1,0 +1,29 @@
+import * as v from 'valibot';
+
+import { createStoredRecord } from '../../db/storedRecord';
+import { MS_PER_DAY } from '../../engine/istDate';
+import { fetchText } from '../fetchText';
+import { getCatalogUrl } from './catalogUrl';
+import { parseManifest } from './manifestSchema';
+import { mergeCatalog } from './mergeCatalog';
+
+const MANIFEST_TIMEOUT_MS = 15_000;
+export const MAX_MANIFEST_BYTES = 10_000_000;
+
+const checkSchema = v.object({ checkedAt: v.fallback(v.number(), 0) });
+
+export function createCatalogUpdater({ config, database, storage, fetch, timeoutMs = MANIFEST_TIMEOUT_MS }) {
+  const lastCheck = createStoredRecord(storage, 'catalogCheck', checkSchema);
+  return {
+    /** The absolute difference keeps a clock that was set back from suspending the checks. */
+    isCheckDue: async () => Math.abs(Date.now() - (await lastCheck.load()).checkedAt) >= MS_PER_DAY,
+
+    /** Resolves to `{ isMerged, addedCount }`. On any fault it rejects and the stored catalog is unchanged. */
+    async updateCatalog() {
+      await lastCheck.save({ checkedAt: Date.now() });
+      const url = getCatalogUrl(config, 'manifest.json');
+      const body = await fetchText(fetch, url, { timeoutMs, maxBytes: MAX_MANIFEST_BYTES });
+      return mergeCatalog(database, parseManifest(JSON.parse(body)));
+    },
+  };
+}
