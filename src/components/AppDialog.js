@@ -1,0 +1,46 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { createThemedStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+/** Open while mounted. `actions` are `Button` props. Back and a tap outside call `onDismiss`. */
+export function AppDialog({ title, message, actions, onDismiss, isDismissableByTap = true, children }) {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={styles.viewport}>
+          <Dialog
+            visible
+            dismissable={isDismissableByTap}
+            dismissableBackButton
+            onDismiss={onDismiss}
+            style={styles.dialog}
+          >
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {Boolean(message) && <AppText color="onSurfaceVariant">{message}</AppText>}
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} variant="text" {...action} />
+              ))}
+            </View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  viewport: { flex: 1 },
+  dialog: { maxHeight: '90%', borderRadius: radii.xl, borderWidth: 1, borderColor: colors.outline },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: spacing.sm },
+}));

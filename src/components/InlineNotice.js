@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** A message that stays in the page. `children` is an optional control after it. */
+export function InlineNotice({ icon = 'information-outline', message, isError, children }) {
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={[styles.notice, isError && styles.error]}>
+      <Icon name={icon} size={20} color={isError ? 'inauspicious' : 'primary'} />
+      <AppText variant="caption" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceVariant,
+  },
+  error: { backgroundColor: colors.inauspiciousContainer },
+  message: { flex: 1, paddingVertical: 10 },
+}));

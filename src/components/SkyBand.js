@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { SkyScene } from './artwork/SkyScene';
+import { getSkyPalette } from './artwork/skyPalettes';
+
+/** Width of the corner that holds the sun and the tallest temple, which text must not cover. */
+const SKYLINE_CLEARANCE = 96;
+
+/** The illustrated top of a card. `details` are lines under the title; `children` follow them. */
+export function SkyBand({ period, leading, overline, title, details, children }) {
+  const { dark } = useTheme();
+  const { textColor, secondaryTextColor } = getSkyPalette(period, dark);
+  const secondaryStyle = { color: secondaryTextColor };
+  return (
+    <View style={styles.band}>
+      <SkyScene period={period} isDark={dark} />
+      {leading}
+      <View style={styles.texts}>
+        {Boolean(overline) && (
+          <AppText variant="caption" style={secondaryStyle}>
+            {overline}
+          </AppText>
+        )}
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} style={{ color: textColor }}>
+          {title}
+        </AppText>
+        <View style={styles.details}>
+          {details.filter(Boolean).map((detail) => (
+            <AppText key={detail} variant="caption" maxFontSizeMultiplier={1.4} style={secondaryStyle}>
+              {detail}
+            </AppText>
+          ))}
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { flexDirection: 'row', gap: 14, padding: spacing.md, paddingTop: 14 },
+  texts: { flex: 1 },
+  details: { minHeight: 54, marginRight: SKYLINE_CLEARANCE, alignItems: 'flex-start' },
+});

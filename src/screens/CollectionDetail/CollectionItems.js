@@ -1,0 +1,50 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { AppText } from '../../components/AppText';
+import { useCollections } from '../../stores/hooks';
+import { spacing } from '../../theme';
+import { CollectionHeading } from './CollectionHeading';
+import { CollectionItem } from './CollectionItem';
+
+/** The list takes a drag only after this distance, which leaves horizontal swipes to the rows. */
+const DRAG_ACTIVATION_DISTANCE = 10;
+
+export function CollectionItems({ collection }) {
+  const { t } = useTranslation();
+  const movePrayer = useCollections((state) => state.movePrayer);
+  const { id: collectionId, prayerIds } = collection;
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }) => (
+      <CollectionItem collectionId={collectionId} prayerId={item} isDragged={isActive} onDragStart={drag} />
+    ),
+    [collectionId],
+  );
+
+  return (
+    <DraggableFlatList
+      data={prayerIds}
+      keyExtractor={(prayerId) => prayerId}
+      renderItem={renderItem}
+      onDragEnd={({ from, to }) => from !== to && movePrayer(collectionId, prayerIds[from], to)}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      containerStyle={styles.container}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<CollectionHeading collection={collection} />}
+      ListFooterComponent={
+        <AppText variant="caption" color="onSurfaceVariant" align="center" style={styles.hint}>
+          {t('collections.gestureHint')}
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
+  hint: { marginTop: spacing.sm },
+});
