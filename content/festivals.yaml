@@ -12,6 +12,8 @@ makar-sankranti:
       नदियों में स्नान करके सूर्य को अर्घ्य देते हैं, दान करते हैं और तिल-गुड़ बाँटते हैं। कई जगह
       पतंगें उड़ाई जाती हैं।
   prayers: [surya-mantra, aditya-hridayam, gayatri-mantra, gange-cha-yamune]
+  # Drik Panchang's Odia calendar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2027-01-14']
 
 mauni-amavasya:
   name: { en: Mauni Amavasya, hi: मौनी अमावस्या }
@@ -85,6 +87,7 @@ holika-dahan:
       होलिका जल गई। सूर्यास्त के बाद परिवार अग्नि की परिक्रमा करते हैं और नई बालियाँ तथा नारियल
       अर्पित करते हैं।
   prayers: [om-jai-jagdish-hare, shantakaram, achyutashtakam]
+  # Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
   otherDates: ['2027-03-21']
 
 holi:
@@ -99,7 +102,9 @@ holi:
       रंगों का यह त्योहार वसंत और राधा-कृष्ण के प्रेम का उत्सव है। लोग एक-दूसरे को गुलाल लगाते हैं,
       फाग गाते हैं, गुझिया बाँटते हैं और पुराने मनमुटाव भुला देते हैं।
   prayers: [kunj-bihari-aarti, madhurashtakam, yugal-kishor-aarti, hare-krishna-mahamantra]
-  otherDates: ['2027-03-22']
+  # 2026: the Maharashtra state holiday, as listed in vacanza/holidays.
+  # 2027: Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2026-03-03', '2027-03-22']
 
 chaitra-navratri:
   name: { en: Chaitra Navratri, hi: चैत्र नवरात्रि }
@@ -273,6 +278,8 @@ ganga-dussehra:
       गंगा दशहरा भगीरथ की तपस्या से गंगा के पृथ्वी पर उतरने का पर्व है। मान्यता है कि इस दिन
       गंगा-स्नान से दस प्रकार के पाप धुल जाते हैं। श्रद्धालु संध्या आरती में दीपदान करते हैं।
   prayers: [ganga-aarti, ganga-stotram, gange-cha-yamune]
+  # Adhika Jyeshtha. hindunidhi.com, and Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2026-05-25']
 
 rath-yatra:
   name: { en: Jagannath Rath Yatra, hi: जगन्नाथ रथ यात्रा }
@@ -402,6 +409,8 @@ radha-ashtami:
       जन्माष्टमी के एक पखवाड़े बाद श्रीकृष्ण की प्रिया राधा रानी का जन्मोत्सव मनाया जाता है। भक्त
       मध्याह्न की पूजा तक व्रत रखते हैं और बधाई गाते हैं; बरसाना और वृंदावन में विशेष उत्सव होता है।
   prayers: [yugal-kishor-aarti, kunj-bihari-aarti, hare-krishna-mahamantra, madhurashtakam]
+  # Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2027-09-08']
 
 anant-chaturdashi:
   name: { en: Anant Chaturdashi, hi: अनंत चतुर्दशी }
@@ -473,6 +482,8 @@ maha-navami:
       नवरात्रि के नौवें दिन सिद्धिदात्री की पूजा होती है और अनेक भक्त हवन तथा कन्या पूजन से व्रत
       पूरा करते हैं। दक्षिण भारत में आयुध पूजा में औज़ारों, पुस्तकों और वाहनों का पूजन होता है।
   prayers: [durga-aarti, sarva-mangala-mangalye, mahishasura-mardini-stotram, durga-chalisa]
+  # The Kerala state holiday, as listed in vacanza/holidays.
+  otherDates: ['2026-10-20']
 
 dussehra:
   name: { en: Dussehra, hi: दशहरा }
@@ -589,6 +600,8 @@ govardhan-puja:
       गोवर्धन पर्वत उठाया था। भक्त गोबर से गोवर्धन बनाते हैं, गायों की पूजा करते हैं और अनेक
       व्यंजनों का अन्नकूट अर्पित करते हैं।
   prayers: [kunj-bihari-aarti, mere-to-giridhar-gopal, krishna-chalisa]
+  # The holiday calendar of CSIR-CCMB, a Government of India laboratory.
+  otherDates: ['2026-11-09']
 
 bhai-dooj:
   name: { en: Bhai Dooj, hi: भाई दूज }
@@ -633,6 +646,8 @@ tulsi-vivah:
       इस दिन तुलसी का विवाह शालिग्राम या श्रीकृष्ण के रूप में भगवान विष्णु से कराया जाता है। गन्ने
       के मंडप में तुलसी को दुल्हन की तरह सजाया जाता है और इसी के साथ विवाह के मुहूर्त आरंभ होते हैं।
   prayers: [tulsi-aarti, mangalam-bhagavan-vishnu, om-jai-jagdish-hare]
+  # Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2028-10-30']
 
 dev-diwali:
   name: { en: Dev Diwali, hi: देव दीपावली }
@@ -907,6 +922,8 @@ devutthana-ekadashi:
       फिर आरंभ होते हैं। भक्त व्रत रखते हैं, शंख, घंटे और गीतों से भगवान को जगाते हैं और गन्ना तथा
       ऋतुफल चढ़ाते हैं।
   prayers: [om-jai-jagdish-hare, mangalam-bhagavan-vishnu, tulsi-aarti, shantakaram]
+  # Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2028-10-29']
 
 utpanna-ekadashi:
   name: { en: Utpanna Ekadashi, hi: उत्पन्ना एकादशी }
@@ -993,6 +1010,8 @@ jaya-ekadashi:
       कथा है कि इस व्रत से गंधर्व माल्यवान और पुष्पवती इंद्र के शाप से मुक्त हुए। दक्षिण भारत में
       इसे भीष्म एकादशी के रूप में मनाते हैं और विष्णु सहस्रनाम का पाठ करते हैं।
   prayers: [om-jai-jagdish-hare, shantakaram, achyutashtakam]
+  # Drik Panchang for Bhubaneswar, as transcribed in sakti1977/Odia-Panchang.
+  otherDates: ['2028-02-07']
 
 vijaya-ekadashi:
   name: { en: Vijaya Ekadashi, hi: विजया एकादशी }

@@ -1159,13 +1159,13 @@
 - source: Mundaka Upanishad 3.2.8
   sourceHi: मुण्डक उपनिषद् 3.2.8
   devanagari: |
-    यथा नद्यः स्यन्दमानाः समुद्रे
-    अस्तं गच्छन्ति नामरूपे विहाय।
+    यथा नद्यः स्यन्दमानाः समुद्रे-
+    ऽस्तं गच्छन्ति नामरूपे विहाय।
     तथा विद्वान्नामरूपाद्विमुक्तः
     परात्परं पुरुषमुपैति दिव्यम्॥
   roman: |
-    Yatha nadyah syandamanah samudre
-    Astam gachchhanti nama-rupe vihaya
+    Yatha nadyah syandamanah samudre-
+    Stam gachchhanti nama-rupe vihaya
     Tatha vidvan nama-rupad vimuktah
     Parat param purusham upaiti divyam
   meaningEn: >-

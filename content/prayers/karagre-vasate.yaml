@@ -23,7 +23,7 @@ verses:
     roman: |
       Karagre vasate Lakshmih
       Kara-madhye Sarasvati
-      Kara-mule tu Govindah
+      Kara-moole tu Govindah
       Prabhate kara-darshanam
     en: >-
       Lakshmi dwells at the fingertips, Saraswati in the middle of the hand and Govinda at its base.

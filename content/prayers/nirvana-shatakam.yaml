@@ -5,7 +5,7 @@ title:
   hi: निर्वाण षट्कम्
   roman: Nirvana Shatkam
   en: Nirvana Shatakam
-alternativeTitles: [Atma Shatakam, Chidananda Rupah Shivoham, Mano Buddhi Ahankara, आत्मषट्कम्, शिवोऽहम्]
+alternativeTitles: [Atma Shatakam, Chidananda Rupah Shivoham, Mano Buddhi Ahankara, आत्मषट्कम्, शिवोऽहम्, चिदानन्दरूपः]
 author:
   hi: आदि शंकराचार्य
   en: Adi Shankaracharya

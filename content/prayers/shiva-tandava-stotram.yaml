@@ -134,7 +134,7 @@ verses:
       Praphulla-nila-pankaja prapancha-kalima-prabha
       Valambi-kantha-kandali ruchi-prabaddha-kandharam
       Smarachchhidam purachchhidam bhavachchhidam makhachchhidam
-      Gajachchhid-andhakachchhidam tam-antakachchhidam bhaje
+      Gajachchhidaandhakachchhidam tam-antakachchhidam bhaje
     en: >-
       His neck is ringed with a dark lustre like that of blue lotuses in full bloom. He cut down
       Kama, the three cities, the round of rebirth and Daksha's sacrifice; he cut down the elephant

@@ -22,7 +22,7 @@ verses:
       रामनाम वरानने॥
     roman: |
       Shri-Rama Rama Rameti
-      Rame Rame manorame
+      Rame Raame manorame
       Sahasra-nama tat-tulyam
       Rama-nama varanane
     en: >-

@@ -9,8 +9,10 @@ alternativeTitles:
   - Ganesh Mantra
   - Vakratund Mahakay
   - Ganpati Shloka
+  - Suryakoti Samaprabha
   - गणेश मंत्र
   - वक्रतुंड महाकाय
+  - सूर्यकोटि समप्रभ
 occasion:
   hi: पूजा, यात्रा या किसी भी नए कार्य के आरंभ में इसका पाठ किया जाता है।
   en: Recited at the start of worship, a journey or any new undertaking.
