@@ -2,10 +2,19 @@ category: aarti
 deity: dattatreya
 language: mr
 title:
-  hi: त्रिगुणात्मक त्रैमूर्ती
-  roman: Trigunatmak Traimurti
+  hi: दत्त आरती
+  roman: Datta Aarti
   en: Datta Aarti
-alternativeTitles: [Dattatreya Aarti, Dattachi Aarti, Jai Shri Gurudatta, दत्ताची आरती, दत्त आरती, दत्तात्रेय आरती]
+alternativeTitles:
+  [
+    Trigunatmak Traimurti,
+    त्रिगुणात्मक त्रैमूर्ती,
+    Dattatreya Aarti,
+    Dattachi Aarti,
+    Jai Shri Gurudatta,
+    दत्ताची आरती,
+    दत्तात्रेय आरती,
+  ]
 author:
   hi: संत एकनाथ
   en: Sant Eknath

@@ -2,11 +2,20 @@ category: aarti
 deity: durga
 language: hi
 title:
-  hi: जय अंबे गौरी
-  roman: Jai Ambe Gauri
+  hi: दुर्गा आरती
+  roman: Durga Aarti
   en: Durga Aarti
 alternativeTitles:
-  [Ambe Ji Ki Aarti, Om Jai Ambe Gauri, Navratri Aarti, Mata Ki Aarti, दुर्गा आरती, जय अम्बे गौरी, अम्बे जी की आरती]
+  [
+    Jai Ambe Gauri,
+    जय अंबे गौरी,
+    Ambe Ji Ki Aarti,
+    Om Jai Ambe Gauri,
+    Navratri Aarti,
+    Mata Ki Aarti,
+    जय अम्बे गौरी,
+    अम्बे जी की आरती,
+  ]
 author:
   hi: शिवानंद स्वामी
   en: Shivanand Swami

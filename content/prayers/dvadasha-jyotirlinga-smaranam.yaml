@@ -5,7 +5,8 @@ title:
   hi: द्वादश ज्योतिर्लिङ्ग स्मरणम्
   roman: Dvadasha Jyotirlinga Smaranam
   en: Dvadasha Jyotirlinga Smaranam
-alternativeTitles: [Saurashtre Somanatham, Dwadash Jyotirling Stotram, 12 Jyotirlinga, सौराष्ट्रे सोमनाथं, द्वादश ज्योतिर्लिंग स्तोत्र]
+alternativeTitles:
+  [Saurashtre Somanatham, Dwadash Jyotirling Stotram, 12 Jyotirlinga, सौराष्ट्रे सोमनाथं, द्वादश ज्योतिर्लिंग स्तोत्र]
 occasion:
   hi: बारह ज्योतिर्लिंगों के स्मरण के लिए प्रातः और सायं इसका पाठ किया जाता है।
   en: Recited morning and evening in remembrance of the twelve Jyotirlingas.

@@ -2,10 +2,19 @@ category: aarti
 deity: ganesh
 language: hi
 title:
-  hi: जय गणेश देवा
-  roman: Jai Ganesh Deva
+  hi: गणेश आरती
+  roman: Ganesh Aarti
   en: Ganesh Aarti
-alternativeTitles: [Jai Ganesh Jai Ganesh Deva, Ganpati Aarti, Ganesh Ji Ki Aarti, गणेश आरती, गणेश जी की आरती, गणपति आरती]
+alternativeTitles:
+  [
+    Jai Ganesh Deva,
+    जय गणेश देवा,
+    Jai Ganesh Jai Ganesh Deva,
+    Ganpati Aarti,
+    Ganesh Ji Ki Aarti,
+    गणेश जी की आरती,
+    गणपति आरती,
+  ]
 occasion:
   hi: पूजा में सबसे पहले, विशेषकर बुधवार, गणेश चतुर्थी और दीपावली पर गाई जाती है।
   en: Sung first among the aartis, especially on Wednesdays, Ganesh Chaturthi and Diwali.

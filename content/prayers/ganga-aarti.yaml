@@ -2,10 +2,11 @@ category: aarti
 deity: ganga
 language: hi
 title:
-  hi: ॐ जय गंगे माता
-  roman: Om Jai Gange Mata
+  hi: गंगा आरती
+  roman: Ganga Aarti
   en: Ganga Aarti
-alternativeTitles: [Ganga Maiya Ki Aarti, Jai Gange Mata, Ganges Aarti, गंगा आरती, गंगा मैया की आरती, गंगा जी की आरती]
+alternativeTitles:
+  [Om Jai Gange Mata, ॐ जय गंगे माता, Ganga Maiya Ki Aarti, Jai Gange Mata, Ganges Aarti, गंगा मैया की आरती, गंगा जी की आरती]
 occasion:
   hi: संध्या के समय गंगा-तट पर, तथा गंगा दशहरा और गंगा सप्तमी पर गाई जाती है।
   en: Sung at dusk on the banks of the Ganga, and on Ganga Dussehra and Ganga Saptami.

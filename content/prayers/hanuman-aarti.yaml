@@ -2,11 +2,19 @@ category: aarti
 deity: hanuman
 language: hi
 title:
-  hi: आरती कीजै हनुमान लला की
-  roman: Aarti Kijai Hanuman Lala Ki
+  hi: हनुमान आरती
+  roman: Hanuman Aarti
   en: Hanuman Aarti
 alternativeTitles:
-  [Aarti Kije Hanuman Lala Ki, Hanuman Ji Ki Aarti, Bajrangbali Aarti, हनुमान आरती, हनुमान जी की आरती, बजरंगबली की आरती]
+  [
+    Aarti Kijai Hanuman Lala Ki,
+    आरती कीजै हनुमान लला की,
+    Aarti Kije Hanuman Lala Ki,
+    Hanuman Ji Ki Aarti,
+    Bajrangbali Aarti,
+    हनुमान जी की आरती,
+    बजरंगबली की आरती,
+  ]
 occasion:
   hi: मंगलवार, शनिवार और हनुमान जयंती पर, प्रायः हनुमान चालीसा या सुंदरकांड के बाद गाई जाती है।
   en: Sung on Tuesdays, Saturdays and Hanuman Jayanti, often after the Hanuman Chalisa or the Sundarkand.

@@ -2,11 +2,19 @@ category: aarti
 deity: kali
 language: hi
 title:
-  hi: मंगल की सेवा सुन मेरी देवा
-  roman: Mangal Ki Seva Sun Meri Deva
+  hi: काली आरती
+  roman: Kali Aarti
   en: Kali Aarti
 alternativeTitles:
-  [Kali Mata Ki Aarti, Mahakali Aarti, Jai Kali Kalyan Kare, काली आरती, काली माता की आरती, जय काली कल्याण करे]
+  [
+    Mangal Ki Seva Sun Meri Deva,
+    मंगल की सेवा सुन मेरी देवा,
+    Kali Mata Ki Aarti,
+    Mahakali Aarti,
+    Jai Kali Kalyan Kare,
+    काली माता की आरती,
+    जय काली कल्याण करे,
+  ]
 occasion:
   hi: माँ काली की पूजा में, विशेषकर नवरात्रि, काली-पूजा और जागरण में गाई जाती है।
   en: Sung in the worship of Mother Kali, especially during Navratri, at Kali Puja and in night vigils.

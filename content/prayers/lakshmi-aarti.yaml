@@ -2,11 +2,20 @@ category: aarti
 deity: lakshmi
 language: hi
 title:
-  hi: ॐ जय लक्ष्मी माता
-  roman: Om Jai Lakshmi Mata
+  hi: लक्ष्मी आरती
+  roman: Lakshmi Aarti
   en: Lakshmi Aarti
 alternativeTitles:
-  [Laxmi Aarti, Om Jai Laxmi Mata, Mahalakshmi Aarti, Diwali Aarti, लक्ष्मी आरती, लक्ष्मी जी की आरती, महालक्ष्मी आरती]
+  [
+    Om Jai Lakshmi Mata,
+    ॐ जय लक्ष्मी माता,
+    Laxmi Aarti,
+    Om Jai Laxmi Mata,
+    Mahalakshmi Aarti,
+    Diwali Aarti,
+    लक्ष्मी जी की आरती,
+    महालक्ष्मी आरती,
+  ]
 occasion:
   hi: लक्ष्मी-पूजा के अंत में, विशेषकर शुक्रवार, धनतेरस और दीपावली पर गाई जाती है।
   en: Sung at the close of Lakshmi's worship, especially on Fridays, Dhanteras and Diwali.

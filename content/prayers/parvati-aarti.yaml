@@ -2,10 +2,11 @@ category: aarti
 deity: parvati
 language: hi
 title:
-  hi: जय पार्वती माता
-  roman: Jai Parvati Mata
+  hi: पार्वती आरती
+  roman: Parvati Aarti
   en: Parvati Aarti
-alternativeTitles: [Parvati Mata Ki Aarti, Gauri Aarti, Teej Aarti, पार्वती आरती, पार्वती माता की आरती, गौरी आरती]
+alternativeTitles:
+  [Jai Parvati Mata, जय पार्वती माता, Parvati Mata Ki Aarti, Gauri Aarti, Teej Aarti, पार्वती माता की आरती, गौरी आरती]
 occasion:
   hi: तीज, गणगौर, मंगला गौरी व्रत और शिव-पार्वती की पूजा में गाई जाती है।
   en: Sung at Teej, Gangaur and the Mangala Gauri fast, and in the worship of Shiv and Parvati.

@@ -2,11 +2,19 @@ category: aarti
 deity: ram
 language: hi
 title:
-  hi: जय जानकिनाथा
-  roman: Jai Janakinatha
+  hi: राम आरती
+  roman: Ram Aarti
   en: Ram Aarti
 alternativeTitles:
-  [Om Jai Janaki Natha, Shri Ram Ji Ki Aarti, Jankinath Aarti, राम आरती, श्री राम जी की आरती, जय जानकीनाथा]
+  [
+    Jai Janakinatha,
+    जय जानकिनाथा,
+    Om Jai Janaki Natha,
+    Shri Ram Ji Ki Aarti,
+    Jankinath Aarti,
+    श्री राम जी की आरती,
+    जय जानकीनाथा,
+  ]
 author:
   hi: मनीराम
   en: Maniram

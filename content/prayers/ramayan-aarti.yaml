@@ -2,10 +2,18 @@ category: aarti
 deity: ram
 language: awa
 title:
-  hi: आरति श्री रामायन जी की
-  roman: Aarti Shri Ramayan Ji Ki
+  hi: रामायण आरती
+  roman: Ramayan Aarti
   en: Ramayan Aarti
-alternativeTitles: [Ramcharitmanas Aarti, Ramayana Aarti, रामायण आरती, आरती श्री रामायण जी की, रामचरितमानस आरती]
+alternativeTitles:
+  [
+    Aarti Shri Ramayan Ji Ki,
+    आरति श्री रामायन जी की,
+    Ramcharitmanas Aarti,
+    Ramayana Aarti,
+    आरती श्री रामायण जी की,
+    रामचरितमानस आरती,
+  ]
 author:
   hi: गोस्वामी तुलसीदास
   en: Goswami Tulsidas

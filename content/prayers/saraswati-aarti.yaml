@@ -2,15 +2,16 @@ category: aarti
 deity: saraswati
 language: hi
 title:
-  hi: जय सरस्वती माता
-  roman: Jai Saraswati Mata
+  hi: सरस्वती आरती
+  roman: Saraswati Aarti
   en: Saraswati Aarti
 alternativeTitles:
   [
+    Jai Saraswati Mata,
+    जय सरस्वती माता,
     Om Jai Saraswati Mata,
     Saraswati Mata Ki Aarti,
     Basant Panchami Aarti,
-    सरस्वती आरती,
     सरस्वती माता की आरती,
     ॐ जय सरस्वती माता,
   ]

@@ -2,15 +2,16 @@ category: aarti
 deity: vishnu
 language: hi
 title:
-  hi: जय लक्ष्मीरमणा
-  roman: Jai Lakshmi Ramana
+  hi: सत्यनारायण आरती
+  roman: Satyanarayan Aarti
   en: Satyanarayan Aarti
 alternativeTitles:
   [
+    Jai Lakshmi Ramana,
+    जय लक्ष्मीरमणा,
     Om Jai Lakshmi Ramana,
     Jai Laxmi Ramna,
     Satyanarayan Katha Aarti,
-    सत्यनारायण आरती,
     सत्यनारायण जी की आरती,
     जय लक्ष्मी रमणा,
   ]

@@ -2,10 +2,19 @@ category: aarti
 deity: shani
 language: hi
 title:
-  hi: जय जय श्री शनिदेव
-  roman: Jai Jai Shri Shanidev
+  hi: शनि आरती
+  roman: Shani Aarti
   en: Shani Aarti
-alternativeTitles: [Shani Dev Aarti, Shani Dev Ki Aarti, Shanivar Aarti, शनि आरती, शनि देव की आरती, शनिवार की आरती]
+alternativeTitles:
+  [
+    Jai Jai Shri Shanidev,
+    जय जय श्री शनिदेव,
+    Shani Dev Aarti,
+    Shani Dev Ki Aarti,
+    Shanivar Aarti,
+    शनि देव की आरती,
+    शनिवार की आरती,
+  ]
 occasion:
   hi: शनिवार की संध्या, शनि अमावस्या और शनि जयंती पर गाई जाती है।
   en: Sung on Saturday evenings, on Shani Amavasya and on Shani Jayanti.

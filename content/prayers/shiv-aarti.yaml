@@ -2,11 +2,20 @@ category: aarti
 deity: shiv
 language: hi
 title:
-  hi: ॐ जय शिव ओंकारा
-  roman: Om Jai Shiv Omkara
+  hi: शिव आरती
+  roman: Shiv Aarti
   en: Shiv Aarti
 alternativeTitles:
-  [Jai Shiv Omkara, Shiva Aarti, Shankar Ji Ki Aarti, Mahadev Aarti, शिव आरती, शिव जी की आरती, महादेव आरती]
+  [
+    Om Jai Shiv Omkara,
+    ॐ जय शिव ओंकारा,
+    Jai Shiv Omkara,
+    Shiva Aarti,
+    Shankar Ji Ki Aarti,
+    Mahadev Aarti,
+    शिव जी की आरती,
+    महादेव आरती,
+  ]
 author:
   hi: शिवानंद स्वामी
   en: Shivanand Swami

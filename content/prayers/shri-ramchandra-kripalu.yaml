@@ -108,17 +108,3 @@ verses:
     en: >-
       Hearing Gauri give this blessing, Sita and her companions rejoiced at heart. She
       worshipped Bhavani again and again, says Tulsi, and went home to the palace full of joy.
-  - heading: { hi: सोरठा, roman: Soratha, en: Soratha }
-    hi: |
-      जानि गौरि अनुकूल
-      सिय हिय हरषु न जाइ कहि।
-      मंजुल मंगल मूल
-      बाम अंग फरकन लगे॥
-    roman: |
-      Jaani Gauri anukool
-      Siya hiya harashu na jaai kahi
-      Manjul mangal mool
-      Baam ang pharkan lage
-    en: >-
-      Knowing that Gauri favoured her, Sita felt a joy in her heart that cannot be told. Her
-      left side began to throb, a sign of sweet blessings to come.

@@ -2,10 +2,19 @@ category: aarti
 deity: tulsi
 language: hi
 title:
-  hi: जय जय तुलसी माता
-  roman: Jai Jai Tulsi Mata
+  hi: तुलसी आरती
+  roman: Tulsi Aarti
   en: Tulsi Aarti
-alternativeTitles: [Tulsi Mata Ki Aarti, Tulasi Aarti, Tulsi Vivah Aarti, तुलसी आरती, तुलसी माता की आरती, तुलसी विवाह आरती]
+alternativeTitles:
+  [
+    Jai Jai Tulsi Mata,
+    जय जय तुलसी माता,
+    Tulsi Mata Ki Aarti,
+    Tulasi Aarti,
+    Tulsi Vivah Aarti,
+    तुलसी माता की आरती,
+    तुलसी विवाह आरती,
+  ]
 occasion:
   hi: संध्या को तुलसी के पास दीप जलाकर, विशेषकर कार्तिक मास और तुलसी विवाह पर गाई जाती है।
   en: Sung when the evening lamp is lit beside the tulsi plant, especially in the month of Kartik and at Tulsi Vivah.

@@ -2,10 +2,19 @@ category: aarti
 deity: krishna
 language: bra
 title:
-  hi: आरति जुगलकिसोर की कीजै
-  roman: Aarti Jugal Kisor Ki Kijai
+  hi: युगल किशोर आरती
+  roman: Yugal Kishor Aarti
   en: Yugal Kishor Aarti
-alternativeTitles: [Aarti Yugal Kishor Ki, Radha Krishna Aarti, Jugal Kishore Aarti, आरती युगल किशोर की, राधा कृष्ण आरती]
+alternativeTitles:
+  [
+    Aarti Jugal Kisor Ki Kijai,
+    आरति जुगलकिसोर की कीजै,
+    Aarti Yugal Kishor Ki,
+    Radha Krishna Aarti,
+    Jugal Kishore Aarti,
+    आरती युगल किशोर की,
+    राधा कृष्ण आरती,
+  ]
 author:
   hi: परमानंददास
   en: Parmanand Das
