@@ -2,6 +2,9 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const HERMES_MESSAGE = 'Hermes does not provide this.';
+const MISSING_IN_HERMES = ['toSorted', 'groupBy', 'Segmenter', 'ListFormat', 'RelativeTimeFormat'];
+
 const UI_DIRECTORIES = ['navigation', 'screens', 'components', 'hooks'];
 
 /** Forbids modules in src/<target> to import from src/<source>. */
@@ -19,6 +22,11 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['**/*.test.js'],
     rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((property) => ({ property, message: HERMES_MESSAGE })),
+      ],
       'import/no-restricted-paths': [
         'error',
         {
@@ -40,5 +48,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.test.js', 'test/**'], languageOptions: { globals: globals.jest } },
-  { files: ['*.config.js', 'scripts/**', 'bench/**', 'dev/**', 'test/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'dev/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
 ]);

@@ -7,32 +7,37 @@ export function createQueuePlayer(audio, resolveUrl = async (url) => url) {
   let tracks = [];
   let trackIndex = 0;
   let mode = 'once';
+  let status = 'paused';
 
-  const getTrackId = () => tracks[trackIndex]?.id;
+  function setStatus(nextStatus) {
+    status = nextStatus;
+    listeners.onChange();
+  }
+
   // A failure also raises the element's "error" event, and an interrupted play() needs no handling.
   const startAudio = () => void audio.play().catch(() => {});
 
   async function playTrack(nextTrackIndex, positionSec) {
+    audio.src = await resolveUrl(tracks[nextTrackIndex].url);
     trackIndex = nextTrackIndex;
-    audio.src = await resolveUrl(tracks[trackIndex].url);
     audio.currentTime = positionSec;
-    listeners.onTrackChange({ trackId: getTrackId() });
+    setStatus('buffering');
     startAudio();
   }
 
   function handleTrackEnd() {
     if (mode === 'repeatOne') playTrack(trackIndex, 0);
     else if (mode === 'repeatAll' || trackIndex + 1 < tracks.length) playTrack((trackIndex + 1) % tracks.length, 0);
-    else listeners.onQueueEnd();
+    else setStatus('ended');
   }
 
-  audio.onplaying = () => listeners.onStatusChange('playing');
-  audio.onwaiting = () => listeners.onStatusChange('buffering');
-  audio.onpause = () => audio.ended || audio.error || listeners.onStatusChange('paused');
+  audio.onplaying = () => setStatus('playing');
+  audio.onwaiting = () => setStatus('buffering');
+  audio.onpause = () => audio.ended || audio.error || setStatus('paused');
   audio.onended = handleTrackEnd;
-  audio.onerror = () => listeners.onError({ trackId: getTrackId() });
+  audio.onerror = () => setStatus('failed');
   audio.ontimeupdate = () =>
-    listeners.onProgress({ trackId: getTrackId(), positionSec: audio.currentTime, durationSec: audio.duration || 0 });
+    listeners.onProgress({ trackIndex, positionSec: audio.currentTime, durationSec: audio.duration || 0 });
 
   return {
     setListeners: (nextListeners) => void (listeners = nextListeners),
@@ -42,6 +47,7 @@ export function createQueuePlayer(audio, resolveUrl = async (url) => url) {
       audio.defaultPlaybackRate = options.rate;
       audio.playbackRate = options.rate;
     },
+    getState: async () => ({ trackIndex, status }),
     playTrack,
     play: async () => startAudio(),
     pause: async () => audio.pause(),

@@ -12,7 +12,7 @@ import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartupFailureScreen } from './screens/StartupFailure/StartupFailureScreen';
 import { createStores } from './stores/createStores';
-import { AppContext, useLifecycle, useSettings } from './stores/hooks';
+import { AppContext, useAdapters, useLifecycle, useSettings } from './stores/hooks';
 import { fontAssets } from './theme/fontAssets';
 import { themes } from './theme/themes';
 
@@ -32,7 +32,9 @@ function ThemedApp() {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { status, start, handleAppStateChange } = useLifecycle((state) => state);
   const areSettingsLoaded = useSettings((state) => state.isLoaded);
-  const theme = themes[useSettings((state) => state.theme)];
+  const themeName = useSettings((state) => state.theme);
+  const { setColorScheme } = useAdapters();
+  const theme = themes[themeName];
   const { background } = theme.colors;
   const hasFailed = status === 'failed';
   const isVisible = (areFontsLoaded || fontError !== null) && (areSettingsLoaded || hasFailed);
@@ -46,7 +48,8 @@ function ThemedApp() {
 
   useEffect(() => {
     setBackgroundColorAsync(background);
-  }, [background]);
+    setColorScheme(themeName);
+  }, [background, setColorScheme, themeName]);
 
   useEffect(() => {
     if (isVisible) hideSplashScreen();

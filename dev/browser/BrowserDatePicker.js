@@ -6,7 +6,7 @@ import { fontFamilies, radii, spacing, useTheme } from '../../src/theme';
 
 export function BrowserDatePicker({ date, minDate, maxDate, onSelect, onDismiss }) {
   const { t } = useTranslation();
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
   const inputRef = useRef(null);
   const handleConfirm = () => inputRef.current.reportValidity() && onSelect(inputRef.current.value);
   return (
@@ -23,7 +23,6 @@ export function BrowserDatePicker({ date, minDate, maxDate, onSelect, onDismiss 
           padding: spacing.sm,
           font: `18px ${fontFamilies.sans}`,
           color: colors.onSurface,
-          colorScheme: dark ? 'dark' : 'light',
           background: colors.background,
           border: `1px solid ${colors.outline}`,
           borderRadius: radii.md,

@@ -14,6 +14,7 @@ export function createBrowserAdapters(config) {
     audioFiles: browserAudioFiles,
     player: createQueuePlayer(document.body.appendChild(new Audio()), resolveAudioUrl),
     shareText: setStringAsync,
+    setColorScheme: (scheme) => void (document.documentElement.style.colorScheme = scheme),
     DatePicker: BrowserDatePicker,
   };
 }

@@ -3,11 +3,7 @@ import { i18n } from '../../src/i18n';
 const DEFAULT_NOW = '2027-01-11T07:30:00+05:30';
 
 /** The first request for a recitation waits for its synthesis. */
-const ACTION_TIMEOUT_MS = 30_000;
-
-function storeOnce(entries) {
-  Object.entries(entries).forEach(([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value));
-}
+const ACTION_TIMEOUT_MS = 60_000;
 
 /**
  * Opens `path` in a fresh browser profile whose clock starts at `now`. `settings` are stored on top of
@@ -15,19 +11,18 @@ function storeOnce(entries) {
  */
 export async function openApp(preview, options = {}) {
   const { path = '/', now = DEFAULT_NOW, settings, stored, prepare, ...contextOptions } = options;
+  const records = Object.entries({ settings: { onboarded: true, ...settings }, ...stored });
+  // In a browser, AsyncStorage is localStorage.
+  const localStorage = records.map(([name, record]) => ({ name, value: JSON.stringify(record) }));
   const context = await preview.browser.newContext({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Kolkata',
     permissions: ['clipboard-read', 'clipboard-write'],
+    storageState: { cookies: [], origins: [{ origin: preview.url, localStorage }] },
     ...contextOptions,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await context.clock.setSystemTime(new Date(now));
-  const records = Object.entries({ settings: { onboarded: true, ...settings }, ...stored });
-  await context.addInitScript(
-    storeOnce,
-    Object.fromEntries(records.map(([key, value]) => [key, JSON.stringify(value)])),
-  );
 
   const page = await context.newPage();
   const errors = [];

@@ -7,7 +7,6 @@ import { startPreview } from '../preview/startPreview';
 import { libraryStates } from './libraryStates';
 import { listeningStates } from './listeningStates';
 import { panchangStates } from './panchangStates';
-import { simulateSystemFontScale } from './simulateSystemFontScale';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const PARALLEL_PAGE_COUNT = 3;
@@ -34,12 +33,13 @@ async function captureState(preview, stateName, { act, settings, prepare, ...opt
     deviceScaleFactor: 2,
     settings: { cityId: 'varanasi', theme, language, script, fontScale, ...settings },
     async prepare(page) {
-      if (fontScale > 1) await page.addInitScript(simulateSystemFontScale, fontScale);
+      if (fontScale > 1) await page.addInitScript({ path: require.resolve('./largestSystemText') });
       await prepare?.(page);
     },
   });
   try {
     await app.page.getByRole('button').first().waitFor();
+    await app.page.getByRole('progressbar').waitFor({ state: 'detached' });
     await act?.(app);
     await app.page.waitForTimeout(SETTLING_MS);
     await app.page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant.name}/${stateName}.png` });

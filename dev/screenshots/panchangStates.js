@@ -17,7 +17,7 @@ export const panchangStates = {
   'home-full': { settings: { favouriteDeityId: 'ganesh' }, act: readTwoPrayers },
   'home-before-sunrise': { now: atIst('2027-01-12T04:10'), timezoneId: 'America/Toronto' },
   'home-rahu-kaal': { now: atIst('2027-01-11T08:30') },
-  'home-festival-today': { now: atIst('2027-10-29T17:40'), act: (app) => scrollToText(app, app.t('home.dailyShloka')) },
+  'home-festival-today': { now: atIst('2027-10-29T17:40') },
   'home-shloka-copied': { act: (app) => app.pressControl(app.t('home.dailyShloka')) },
 
   'panchang-today': { path: '/panchang' },

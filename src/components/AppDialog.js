@@ -42,5 +42,5 @@ const useStyles = createThemedStyles((colors) => ({
   viewport: { flex: 1 },
   dialog: { maxHeight: '90%', borderRadius: radii.xl, borderWidth: 1, borderColor: colors.outline },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.md },
 }));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '../theme';
+import { accentColors, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { getDeityColor } from './artwork/deityColors';
 import { Glow } from './artwork/Glow';
@@ -12,10 +12,10 @@ export function EmblemHeading({ deityId, title, details }) {
   return (
     <View style={styles.heading}>
       <View style={styles.medallion}>
-        <Glow color={getDeityColor(deityId)} opacity={dark ? 0.8 : 0.2} />
+        <Glow color={dark ? getDeityColor(deityId) : accentColors.gold} opacity={dark ? 0.65 : 0.8} />
         <LotusMedallion deityId={deityId} size={124} />
       </View>
-      <AppText role="heading" variant="display" color="primary" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="display" color="primary" align="center">
         {title}
       </AppText>
       {details.filter(Boolean).map((detail) => (

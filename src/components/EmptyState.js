@@ -41,5 +41,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   title: { marginTop: spacing.sm },
-  message: { maxWidth: 300, marginBottom: spacing.sm },
+  message: { paddingHorizontal: spacing.md, marginBottom: spacing.sm },
 }));

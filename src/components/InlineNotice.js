@@ -21,12 +21,14 @@ export function InlineNotice({ icon = 'information-outline', message, isError, c
 const useStyles = createThemedStyles((colors) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceVariant,
   },
   error: { backgroundColor: colors.inauspiciousContainer },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, minWidth: '50%', paddingVertical: 10 },
 }));

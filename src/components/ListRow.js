@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** Beyond this system text scale, a long name no longer fits between the emblem and the controls at 320 dp. */
+const MAX_FONT_SCALE = 1.4;
+
 /**
  * A title and subtitle between an `icon` name or a `leading` element and a `trailing` element. With `onPress` all of
  * that is one button; `action` is a separate control beside it.
@@ -16,11 +19,11 @@ export function ListRow({ icon, leading, title, titleVariant, titleColor, subtit
       <Container style={[styles.row, action && styles.rowBeforeAction]} {...props}>
         {icon ? <Icon name={icon} size={22} color="primary" /> : leading}
         <View style={styles.texts}>
-          <AppText variant={titleVariant} color={titleColor}>
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant={titleVariant} color={titleColor}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="onSurfaceVariant">
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="onSurfaceVariant">
               {subtitle}
             </AppText>
           )}

@@ -18,7 +18,7 @@ export function PrayerRow({ prayer, ...rowProps }) {
   const hasAudio = prayer.audioPath !== null;
   const spokenParts = [
     title,
-    rowProps.subtitle ?? subtitle,
+    ...(rowProps.subtitle ?? subtitle).split('\n'),
     hasAudio && t('library.hasAudio'),
     isDownloaded && t('library.downloaded'),
   ];

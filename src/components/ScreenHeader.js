@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
+import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -16,15 +16,9 @@ export function ScreenHeader({ title, titleColor, leading, hasBackButton, childr
     <View style={[styles.header, { marginTop: top }, !hasBackButton && styles.inset]}>
       {hasBackButton && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
       {leading}
-      <View style={styles.title}>
+      <View style={[styles.title, hasBackButton && styles.shrinkingTitle]}>
         {Boolean(title) && (
-          <AppText
-            role="heading"
-            variant="title"
-            color={titleColor}
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <AppText role="heading" variant="title" color={titleColor} numberOfLines={1} maxFontSizeMultiplier={1}>
             {title}
           </AppText>
         )}
@@ -43,5 +37,7 @@ export function SearchButton() {
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   inset: { paddingLeft: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, paddingRight: spacing.sm },
+  // A tab's title is short, so there the controls give way instead.
+  shrinkingTitle: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { SkyScene } from './artwork/SkyScene';
 import { getSkyPalette } from './artwork/skyPalettes';
@@ -12,23 +12,28 @@ const SKYLINE_CLEARANCE = 96;
 export function SkyBand({ period, leading, overline, title, details, children }) {
   const { dark } = useTheme();
   const { textColor, secondaryTextColor } = getSkyPalette(period, dark);
-  const secondaryStyle = { color: secondaryTextColor };
+  const secondaryProps = {
+    variant: 'caption',
+    maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+    style: { color: secondaryTextColor },
+  };
   return (
     <View style={styles.band}>
       <SkyScene period={period} isDark={dark} />
       {leading}
       <View style={styles.texts}>
-        {Boolean(overline) && (
-          <AppText variant="caption" style={secondaryStyle}>
-            {overline}
-          </AppText>
-        )}
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} style={{ color: textColor }}>
+        {Boolean(overline) && <AppText {...secondaryProps}>{overline}</AppText>}
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={{ color: textColor }}
+        >
           {title}
         </AppText>
         <View style={styles.details}>
           {details.filter(Boolean).map((detail) => (
-            <AppText key={detail} variant="caption" maxFontSizeMultiplier={1.4} style={secondaryStyle}>
+            <AppText key={detail} {...secondaryProps}>
               {detail}
             </AppText>
           ))}

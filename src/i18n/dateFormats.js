@@ -13,7 +13,8 @@ const DATE_PATTERNS = {
   fullWeekday: 'EEEE',
   long: 'd MMMM yyyy',
   weekdayAndDate: 'EEEE, d MMMM',
-  dayAndMonth: 'd MMM',
+  dayAndMonth: 'd MMMM',
+  dayAndShortMonth: 'd MMM',
   month: 'MMMM yyyy',
   weekday: 'EEE',
   day: 'd',
@@ -46,10 +47,12 @@ export function createDateFormats(t, language) {
     };
   }
 
-  /** Returns the short date of `instant` if it is not on `date`, and otherwise null. */
+  /** Returns the day and month of `instant` if it is not on `date`, or null. Hindi does not abbreviate months. */
   function formatOtherDate(instant, date) {
     const instantDate = getIstDate(roundToMinute(instant));
-    return instantDate === date ? null : formatDate(instantDate, 'dayAndMonth');
+    return instantDate === date
+      ? null
+      : formatDate(instantDate, language === 'hi' ? 'dayAndMonth' : 'dayAndShortMonth');
   }
 
   const formatDateTime = (instant) =>

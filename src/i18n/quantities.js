@@ -6,9 +6,13 @@ export const formatBytes = (byteCount) =>
     ? `${Math.ceil(byteCount / BYTES_PER_KB)}\u00a0KB`
     : `${(byteCount / BYTES_PER_MB).toFixed(1)}\u00a0MB`;
 
-/** "9 min", at least 1; null for no duration. */
-export const formatDuration = (t, durationSec) =>
-  durationSec > 0 ? t('common.minutes', { count: Math.max(1, Math.round(durationSec / 60)) }) : null;
+/** "13 sec" or "9 min"; null for no duration. */
+export function formatDuration(t, durationSec) {
+  if (durationSec === 0) return null;
+  return durationSec < 60
+    ? t('common.seconds', { count: durationSec })
+    : t('common.minutes', { count: Math.round(durationSec / 60) });
+}
 
 /** "9:02" */
 export const formatPosition = (positionSec) =>

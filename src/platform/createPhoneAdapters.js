@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import { createAudioFiles } from './audioFiles';
 import { DatePicker } from './DatePicker';
@@ -15,6 +15,8 @@ export function createPhoneAdapters(config) {
     audioFiles: createAudioFiles(),
     player: createPlayer(),
     shareText: (message) => Share.share({ message }),
+    // System dialogs and bars follow the app's theme, not the phone's.
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
     DatePicker,
   };
 }

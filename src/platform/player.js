@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-import pLimit from 'p-limit';
 import TrackPlayer, {
   AppKilledPlaybackBehavior,
   Capability,
@@ -12,6 +11,7 @@ import TrackPlayer, {
 import { registerPlaybackService } from './playbackService';
 
 const REPEAT_MODES = { once: RepeatMode.Off, repeatOne: RepeatMode.Track, repeatAll: RepeatMode.Queue };
+const STATUSES = { [State.Playing]: 'playing', [State.Error]: 'failed', [State.Ended]: 'ended' };
 const PREPARING_STATES = [State.Loading, State.Buffering, State.Ready];
 const PROGRESS_INTERVAL_SEC = 0.5;
 
@@ -37,81 +37,66 @@ async function setUpNativePlayer() {
   return artwork.localUri;
 }
 
+async function getState() {
+  const { state } = await TrackPlayer.getPlaybackState();
+  const isPreparing = PREPARING_STATES.includes(state) && (await TrackPlayer.getPlayWhenReady());
+  return {
+    trackIndex: await TrackPlayer.getActiveTrackIndex(),
+    status: STATUSES[state] ?? (isPreparing ? 'buffering' : 'paused'),
+  };
+}
+
 /** The player adapter on react-native-track-player; docs/architecture.md describes the interface. */
 export function createPlayer() {
-  const runExclusive = pLimit(1);
   let listeners = null;
+  // Null until the first `setTracks` has started the native player.
   let artworkUri = null;
-  let trackIds = [];
-
-  /** Calls before the first `setTracks` have no player to act on. */
-  const runCommand = (command) => runExclusive(() => artworkUri && command());
-
-  // Native events can describe a step in the middle of a command, so each one triggers a fresh read after it.
-  const reportState = () =>
-    runCommand(async () => {
-      const { state } = await TrackPlayer.getPlaybackState();
-      const trackId = trackIds[await TrackPlayer.getActiveTrackIndex()];
-      const isPreparing = PREPARING_STATES.includes(state) && (await TrackPlayer.getPlayWhenReady());
-      listeners.onTrackChange({ trackId });
-      if (state === State.Error) listeners.onError({ trackId });
-      else if (state === State.Playing) listeners.onStatusChange('playing');
-      else listeners.onStatusChange(isPreparing ? 'buffering' : 'paused');
-    });
 
   registerPlaybackService(() => listeners?.commands);
   [Event.PlaybackState, Event.PlaybackPlayWhenReadyChanged, Event.PlaybackActiveTrackChanged].forEach((event) =>
-    TrackPlayer.addEventListener(event, reportState),
-  );
-  TrackPlayer.addEventListener(Event.PlaybackQueueEnded, () =>
-    runCommand(async () => {
-      if ((await TrackPlayer.getPlaybackState()).state === State.Ended) listeners.onQueueEnd();
-    }),
+    TrackPlayer.addEventListener(event, () => listeners?.onChange()),
   );
   TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ track, position, duration }) =>
-    listeners?.onProgress({ trackId: trackIds[track], positionSec: position, durationSec: Math.max(0, duration) }),
+    listeners?.onProgress({ trackIndex: track, positionSec: position, durationSec: Math.max(0, duration) }),
   );
 
   return {
+    getState,
+
     setListeners(nextListeners) {
       listeners = nextListeners;
     },
 
-    setTracks: (tracks) =>
-      runExclusive(async () => {
-        artworkUri ??= await setUpNativePlayer();
-        trackIds = tracks.map(({ id }) => id);
-        await TrackPlayer.pause();
-        await TrackPlayer.setQueue(
-          tracks.map(({ url, title, artist, durationSec }) => ({
-            url,
-            title,
-            artist,
-            duration: durationSec || undefined,
-            artwork: artworkUri,
-            pitchAlgorithm: PitchAlgorithm.Voice,
-          })),
-        );
-      }),
-
-    setOptions: ({ mode, rate }) =>
-      runCommand(async () => {
-        await TrackPlayer.setRepeatMode(REPEAT_MODES[mode]);
-        await TrackPlayer.setRate(rate);
-      }),
-
-    async playTrack(trackIndex, positionSec) {
-      await runCommand(async () => {
-        await TrackPlayer.skip(trackIndex, positionSec);
-        await TrackPlayer.play();
-      });
-      // A skip within a track that is already playing raises no state event.
-      reportState();
+    async setTracks(tracks) {
+      artworkUri ??= await setUpNativePlayer();
+      await TrackPlayer.pause();
+      await TrackPlayer.setQueue(
+        tracks.map(({ url, title, artist, durationSec }) => ({
+          url,
+          title,
+          artist,
+          duration: durationSec || undefined,
+          artwork: artworkUri,
+          pitchAlgorithm: PitchAlgorithm.Voice,
+        })),
+      );
     },
 
-    play: () => runCommand(TrackPlayer.play),
-    pause: () => runCommand(TrackPlayer.pause),
-    seekTo: (positionSec) => runCommand(() => TrackPlayer.seekTo(positionSec)),
-    reset: () => runCommand(TrackPlayer.reset),
+    async setOptions({ mode, rate }) {
+      await TrackPlayer.setRepeatMode(REPEAT_MODES[mode]);
+      await TrackPlayer.setRate(rate);
+    },
+
+    async playTrack(trackIndex, positionSec) {
+      await TrackPlayer.skip(trackIndex, positionSec);
+      await TrackPlayer.play();
+      // A skip within a track that is already playing raises no event.
+      listeners.onChange();
+    },
+
+    play: () => TrackPlayer.play(),
+    seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
+    pause: async () => artworkUri && TrackPlayer.pause(),
+    reset: async () => artworkUri && TrackPlayer.reset(),
   };
 }

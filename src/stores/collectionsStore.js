@@ -9,15 +9,25 @@ export function createCollectionsStore({ database, createUuid, noticeStore }) {
   return createStore((set, get) => {
     const findCollection = (collectionId) => get().collections.find(({ id }) => id === collectionId);
 
-    /** Shows the new items at once, as a drag needs, and shows the stored ones again if the write fails. */
-    async function updateItems(collectionId, getPrayerIds) {
-      const previous = findCollection(collectionId);
-      if (!previous) return false;
-      const collection = { ...previous, prayerIds: getPrayerIds(previous.prayerIds) };
-      set({ collections: get().collections.map((other) => (other === previous ? collection : other)) });
-      const isSaved = await attemptSave(() => service.save(collection));
+    /**
+     * Shows `collections` at once, as a drag needs and so that the next edit builds on this one. If `write` fails, it
+     * shows the stored collections again. Resolves to whether it succeeded.
+     */
+    async function applyEdit(collections, write) {
+      set({ collections });
+      const isSaved = await attemptSave(write);
       if (!isSaved) await attemptSave(get().load);
       return isSaved;
+    }
+
+    function saveCollection(collection) {
+      const collectionsById = new Map(get().collections.map((other) => [other.id, other]));
+      return applyEdit([...collectionsById.set(collection.id, collection).values()], () => service.save(collection));
+    }
+
+    async function updateItems(collectionId, getPrayerIds) {
+      const collection = findCollection(collectionId);
+      return Boolean(collection) && saveCollection({ ...collection, prayerIds: getPrayerIds(collection.prayerIds) });
     }
 
     /** Resolves to `{ collection }`, or to `{ error }` with a result of `findNameError` or 'saveFailed'. */
@@ -25,8 +35,7 @@ export function createCollectionsStore({ database, createUuid, noticeStore }) {
       const error = findNameError(name, get().collections, draft.id);
       if (error) return { error };
       const collection = { ...draft, name: normalizeName(name) };
-      const isSaved = await attemptSave(() => service.save(collection).then(get().load));
-      return isSaved ? { collection } : { error: 'saveFailed' };
+      return (await saveCollection(collection)) ? { collection } : { error: 'saveFailed' };
     }
 
     return {
@@ -41,7 +50,11 @@ export function createCollectionsStore({ database, createUuid, noticeStore }) {
 
       renameCollection: (collectionId, name) => saveWithName(findCollection(collectionId), name),
 
-      deleteCollection: (collectionId) => attemptSave(() => service.delete(collectionId).then(get().load)),
+      deleteCollection: (collectionId) =>
+        applyEdit(
+          get().collections.filter(({ id }) => id !== collectionId),
+          () => service.delete(collectionId),
+        ),
 
       addPrayer: (collectionId, prayerId) =>
         updateItems(collectionId, (prayerIds) => [...new Set([...prayerIds, prayerId])]),

@@ -23,6 +23,9 @@ export const typography = {
   small: { fontFamily: fontFamilies.sans, fontSize: 12, lineHeight: 18 },
 };
 
+/** Caps on the system text scale. As on both platforms, large type grows less; other variants grow without limit. */
+export const MAX_FONT_SCALES = { display: 1.3, title: 1.3, heading: 1.5, quote: 1.6 };
+
 /** Cap on the system text scale inside grids and bars whose cells cannot grow. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -9,13 +9,19 @@ import { spacing } from '../../theme';
 import { CollectionHeading } from './CollectionHeading';
 import { CollectionItem } from './CollectionItem';
 
-/** The list takes a drag only after this distance, which leaves horizontal swipes to the rows. */
-const DRAG_ACTIVATION_DISTANCE = 10;
+/** The list's pan gesture lets scrolling and swiping start first, until a row is picked up. */
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 export function CollectionItems({ collection }) {
   const { t } = useTranslation();
   const movePrayer = useCollections((state) => state.movePrayer);
   const { id: collectionId, prayerIds } = collection;
+  const [dragState, setDragState] = useState('idle');
+
+  function finishDrag({ from, to }) {
+    setDragState('idle');
+    if (from !== to) movePrayer(collectionId, prayerIds[from], to);
+  }
 
   const renderItem = useCallback(
     ({ item, drag, isActive }) => (
@@ -29,8 +35,9 @@ export function CollectionItems({ collection }) {
       data={prayerIds}
       keyExtractor={(prayerId) => prayerId}
       renderItem={renderItem}
-      onDragEnd={({ from, to }) => from !== to && movePrayer(collectionId, prayerIds[from], to)}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={() => setDragState('dragging')}
+      onDragEnd={finishDrag}
+      activationDistance={ACTIVATION_DISTANCES[dragState]}
       containerStyle={styles.container}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<CollectionHeading collection={collection} />}

@@ -8,6 +8,8 @@ import { GroupTiles } from '../../components/GroupTiles';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader, SearchButton } from '../../components/ScreenHeader';
 import { ScrollPage } from '../../components/ScrollPage';
+import { useToday } from '../../hooks/useClock';
+import { findNextFestival } from '../../services/festivals/festivalCalendar';
 import { CARD_GAP, spacing } from '../../theme';
 import { NextFestivalCard } from './NextFestivalCard';
 import { PanchangCard } from './PanchangCard';
@@ -18,6 +20,12 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+
+  const today = useToday();
+  const festival = findNextFestival(today);
+  const isFestivalToday = festival?.date === today;
+  const festivalCard = festival && <NextFestivalCard festival={festival} today={today} />;
+
   return (
     <>
       <ScreenHeader
@@ -35,9 +43,10 @@ export function HomeScreen({ navigation }) {
       <ScrollPage ref={scrollRef}>
         <View style={styles.cards}>
           <PanchangCard />
+          {isFestivalToday && festivalCard}
           <ShlokaCard />
           <GroupTiles />
-          <NextFestivalCard />
+          {!isFestivalToday && festivalCard}
         </View>
         <PrayerRows />
       </ScrollPage>

@@ -1,13 +1,8 @@
 import { FestivalLink } from '../../components/FestivalLink';
 import { useAlmanacText } from '../../hooks/useAlmanacText';
-import { useToday } from '../../hooks/useClock';
-import { findNextFestival } from '../../services/festivals/festivalCalendar';
 
-export function NextFestivalCard() {
+export function NextFestivalCard({ festival, today }) {
   const { t, formatCountdown } = useAlmanacText();
-  const today = useToday();
-  const festival = findNextFestival(today);
-  if (!festival) return null;
   const overline =
     festival.date === today
       ? t('home.festivalToday')

@@ -42,7 +42,7 @@ export function NowPlaying({ prayer }) {
         deityId={prayer.deityId}
         size={Math.min(MAX_MEDALLION_SIZE, Math.max(MIN_MEDALLION_SIZE, height - RESERVED_HEIGHT))}
       />
-      <AppText role="heading" variant="display" align="center" maxFontSizeMultiplier={1.2} style={styles.title}>
+      <AppText role="heading" variant="display" align="center" style={styles.title}>
         {title}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant" align="center">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { PlayPauseButton } from '../../components/PlayPauseButton';
 import { Touchable } from '../../components/Touchable';
 import { PLAYBACK_MODES, PLAYBACK_RATES } from '../../services/playback/playbackRecord';
-import { usePlayback } from '../../stores/hooks';
+import { useNotice, usePlayback } from '../../stores/hooks';
 import { selectHasNext } from '../../stores/playbackStore';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { SeekBar } from './SeekBar';
@@ -44,6 +45,13 @@ export function PlayerControls({ prayer }) {
   const setOptions = usePlayback((state) => state.setOptions);
   const skipToNext = usePlayback((state) => state.skipToNext);
   const skipToPrevious = usePlayback((state) => state.skipToPrevious);
+  const dismissNotice = useNotice((state) => state.dismissNotice);
+
+  // This screen shows a failure in the page, so the notice that repeats it would only cover the controls.
+  useEffect(() => {
+    if (failure) dismissNotice();
+  }, [failure, dismissNotice]);
+
   const modeColor = mode === 'once' ? 'onSurfaceVariant' : 'primary';
   const rateColor = rate === 1 ? 'onSurfaceVariant' : 'primary';
   return (

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useCurrentPrayer } from '../../hooks/useCurrentPrayer';
 import { usePlayback } from '../../stores/hooks';
-import { COMPACT_MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing, useTheme } from '../../theme';
+import { accentColors, COMPACT_MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing, useTheme } from '../../theme';
 import { NowPlaying } from './NowPlaying';
 import { PlayerControls } from './PlayerControls';
 import { QueueList } from './QueueList';
@@ -23,7 +23,7 @@ export function PlayerScreen({ navigation }) {
   const prayer = useCurrentPrayer();
   const queueTitle = usePlayback((state) => state.queueTitle);
   const [isQueueShown, setIsQueueShown] = useState(false);
-  const tintColor = mixColors(colors.background, getDeityColor(prayer?.deityId), dark ? 0.6 : 0.14);
+  const tintColor = mixColors(colors.background, dark ? getDeityColor(prayer?.deityId) : accentColors.gold, 0.6);
   const textProps = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
   return (
     <>

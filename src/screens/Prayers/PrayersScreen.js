@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { DeityGrid } from '../../components/DeityGrid';
 import { GroupIcon } from '../../components/GroupTiles';
@@ -18,10 +19,7 @@ export function PrayersScreen({ navigation }) {
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
-  function describeGroup(groupId) {
-    const count = prayers.filter(({ category }) => getGroupId(category) === groupId).length;
-    return [t(`library.groupDescriptions.${groupId}`), count].filter(Boolean).join(' · ');
-  }
+  const countPrayers = (groupId) => prayers.filter(({ category }) => getGroupId(category) === groupId).length;
 
   return (
     <>
@@ -36,8 +34,15 @@ export function PrayersScreen({ navigation }) {
               leading={<GroupIcon groupId={groupId} />}
               title={t(`library.groups.${groupId}`)}
               titleVariant="heading"
-              subtitle={describeGroup(groupId)}
-              trailing={<Chevron />}
+              subtitle={t(`library.groupDescriptions.${groupId}`)}
+              trailing={
+                <>
+                  <AppText variant="caption" color="onSurfaceVariant">
+                    {countPrayers(groupId) || ''}
+                  </AppText>
+                  <Chevron />
+                </>
+              }
               onPress={() => navigation.navigate('PrayerList', { groupId })}
             />
           ))}

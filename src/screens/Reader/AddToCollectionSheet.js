@@ -58,7 +58,7 @@ export function AddToCollectionSheet({ prayerId, onClose }) {
       indicatorStyle={styles.indicator}
       defaultOverlayOpacity={0.6}
     >
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText role="heading" variant="title" style={styles.title}>
         {t('collections.addTo')}
       </AppText>
       <ScrollView style={{ maxHeight: height / 2 }}>

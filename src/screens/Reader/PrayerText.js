@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useActiveVerseIndex } from '../../hooks/useActiveVerseIndex';
 import { resolveScript } from '../../services/prayers/scripts';
 import { listVerses } from '../../services/prayers/verses';
 import { usePlayback, useSettings } from '../../stores/hooks';
+import { selectIsActive } from '../../stores/playbackStore';
 import { shadows, spacing } from '../../theme';
 import { PrayerIntroduction } from './PrayerIntroduction';
 import { ScriptBar } from './ScriptBar';
@@ -21,13 +22,19 @@ export function PrayerText({ prayer }) {
   const fontScale = useSettings((state) => state.fontScale);
   const isMeaningShown = useSettings((state) => state.isMeaningShown);
   const playPrayer = usePlayback((state) => state.playPrayer);
+  const isPlaying = usePlayback(selectIsActive);
   const [chosenScript, setChosenScript] = useState(null);
 
   const requestedScript = chosenScript ?? defaultScript;
   const script = resolveScript(prayer, requestedScript);
   const verses = useMemo(() => listVerses(prayer, script), [prayer, script]);
+  const layoutKey = [script, fontScale, isMeaningShown].join();
   const activeIndex = useActiveVerseIndex(prayer, verses.length);
-  const { scrollViewProps, measureBlock, isFollowing, startFollowing } = useVerseScroll(activeIndex);
+  const { scrollViewProps, measureBlock, isFollowing, startFollowing } = useVerseScroll(activeIndex, layoutKey);
+
+  useEffect(() => {
+    if (isPlaying) startFollowing();
+  }, [isPlaying, startFollowing]);
 
   function seekToVerse(verseIndex) {
     startFollowing();

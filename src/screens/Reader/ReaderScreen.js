@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DownloadButton } from '../../components/DownloadButton';
 import { FontScaleButtons } from '../../components/FontScaleButtons';
 import { IconButton } from '../../components/IconButton';
+import { LoadingState } from '../../components/LoadingState';
 import { NotFound } from '../../components/NotFound';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePrayer } from '../../hooks/usePrayer';
@@ -48,6 +49,7 @@ export function ReaderScreen({ route }) {
         {prayer?.audioPath && <DownloadButton prayerId={prayerId} />}
       </ScreenHeader>
       {prayer && <PrayerText key={prayerId} prayer={prayer} />}
+      {!isLoaded && <LoadingState />}
       {isSheetOpen && <AddToCollectionSheet prayerId={prayerId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -6,6 +6,9 @@ import { Touchable } from '../../components/Touchable';
 import { VerseText } from '../../components/VerseText';
 import { createThemedStyles, radii, scaleTextStyle, spacing, typography } from '../../theme';
 
+/** The no-break space and the word joiners keep the number whole and beside its line. */
+const formatVerseNumber = (number) => `\u00a0॥\u2060${number}\u2060॥`;
+
 function VerseHeading({ heading }) {
   const styles = useStyles();
   return (
@@ -33,7 +36,7 @@ export function Verse({ verse, script, fontScale, isMeaningShown, isActive, onPr
       <Container accessible style={[styles.verse, isActive && styles.activeVerse]} {...controlProps}>
         <VerseText {...textProps}>
           {lines.join('\n')}
-          {number && <Text style={styles.number}>{`\u00a0॥${number}॥`}</Text>}
+          {number && <Text style={styles.number}>{formatVerseNumber(number)}</Text>}
         </VerseText>
         {refrainLines.length > 0 && (
           <VerseText {...textProps} color="onSurfaceVariant">

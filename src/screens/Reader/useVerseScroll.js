@@ -1,26 +1,27 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { findAnchor, getAnchorOffset } from './scrollAnchor';
 
-/** Scroll events this soon after a re-layout or an automatic scroll come from it, not from the user. */
-const SETTLING_MS = 600;
+/** An automatic scroll lasts until its events pause for this long, or until the user drags. */
+const SETTLING_MS = 400;
 
 /** Space above the verse being recited, in which the end of the previous verse stays visible. */
 const FOLLOW_MARGIN = 64;
 
 /**
- * Keeps the reading position when verses change height, and follows `activeIndex` until the user scrolls.
+ * Keeps the reading position when `layoutKey` changes the verses' heights, and follows `activeIndex` until the user scrolls.
  * `measureBlock(index)` is the onLayout of that verse; index -1 is the introduction. The sticky bar between them is
  * not counted, because it covers exactly its own height of the page.
  */
-export function useVerseScroll(activeIndex) {
+export function useVerseScroll(activeIndex, layoutKey) {
   const scrollRef = useRef(null);
   const heightsRef = useRef([]);
   const anchorRef = useRef({ blockIndex: 0, fraction: 0 });
   const settledAtRef = useRef(0);
   const [isFollowing, setIsFollowing] = useState(true);
   const isMotionReduced = useReducedMotion();
+  const startFollowing = useCallback(() => setIsFollowing(true), []);
   const followedIndex = isFollowing ? activeIndex : -1;
 
   const scrollToPosition = useCallback(
@@ -37,6 +38,11 @@ export function useVerseScroll(activeIndex) {
     [followedIndex],
   );
 
+  // A re-layout can move the page before the new heights are reported.
+  useLayoutEffect(() => {
+    settledAtRef.current = Date.now() + SETTLING_MS;
+  }, [layoutKey]);
+
   useEffect(() => {
     if (followedIndex !== -1) scrollToPosition(!isMotionReduced);
   }, [followedIndex, isMotionReduced, scrollToPosition]);
@@ -49,14 +55,17 @@ export function useVerseScroll(activeIndex) {
   };
 
   function handleScroll(event) {
-    if (Date.now() < settledAtRef.current) return;
+    if (Date.now() < settledAtRef.current) {
+      settledAtRef.current = Date.now() + SETTLING_MS;
+      return;
+    }
     anchorRef.current = findAnchor(heightsRef.current, event.nativeEvent.contentOffset.y);
     if (activeIndex !== -1) setIsFollowing(false);
   }
 
   return {
     isFollowing,
-    startFollowing: () => setIsFollowing(true),
+    startFollowing,
     measureBlock,
     scrollViewProps: {
       ref: scrollRef,

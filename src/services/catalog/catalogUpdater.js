@@ -5,7 +5,7 @@ import { MS_PER_DAY } from '../../engine/istDate';
 import { fetchText } from '../fetchText';
 import { getCatalogUrl } from './catalogUrl';
 import { parseManifest } from './manifestSchema';
-import { mergeCatalog } from './mergeCatalog';
+import { mergeCatalog, seedBundledCatalog } from './mergeCatalog';
 
 const MANIFEST_TIMEOUT_MS = 15_000;
 export const MAX_MANIFEST_BYTES = 10_000_000;
@@ -23,7 +23,10 @@ export function createCatalogUpdater({ config, database, storage, fetch, timeout
       await lastCheck.save({ checkedAt: Date.now() });
       const url = getCatalogUrl(config, 'manifest.json');
       const body = await fetchText(fetch, url, { timeoutMs, maxBytes: MAX_MANIFEST_BYTES });
-      return mergeCatalog(database, parseManifest(JSON.parse(body)));
+      const manifest = parseManifest(JSON.parse(body));
+      // A partial manifest that was stored first would keep the bundled prayers out for good.
+      await seedBundledCatalog(database);
+      return mergeCatalog(database, manifest);
     },
   };
 }

@@ -45,7 +45,7 @@ const SPELLING_RULES = [
   [/oo/g, 'u'],
   [/au|ou/g, 'o'],
   [/(?!^)a/g, ''],
-  [/(.)\1+/g, '$1'],
+  [/(.)\1/g, '$1'],
 ];
 
 /** Splits on everything but Latin and Devanagari letters, digits and their marks. Apostrophes and joiners vanish. */

@@ -1,3 +1,4 @@
+import { CATEGORIES } from '../prayers/categories';
 import { createSearchIndex, searchIndex } from './searchIndex';
 
 const KEYWORDS_BY_CATEGORY = {
@@ -11,11 +12,14 @@ const KEYWORDS_BY_CATEGORY = {
 const indexesByPrayerList = new WeakMap();
 
 function createPrayerIndex(prayers, deitiesById) {
-  return createSearchIndex(prayers, (prayer) => {
+  // Equally good matches keep the order of the index.
+  const prayersByCategory = CATEGORIES.flatMap((category) => prayers.filter((prayer) => prayer.category === category));
+  return createSearchIndex(prayersByCategory, (prayer) => {
     const deity = deitiesById.get(prayer.deityId);
     return {
-      names: [prayer.titleEn, prayer.titleRoman, prayer.titleHi, ...prayer.alternativeTitles],
+      names: [prayer.titleEn, prayer.titleRoman, prayer.titleHi],
       keywords: [
+        ...prayer.alternativeTitles,
         prayer.firstLineRoman,
         prayer.firstLineHi,
         ...KEYWORDS_BY_CATEGORY[prayer.category],

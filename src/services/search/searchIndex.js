@@ -38,7 +38,7 @@ export function createSearchIndex(items, getFields) {
     const nameKeys = serializePhrases(names);
     return {
       item,
-      literalNames: names.map((name) => ` ${getWords(name).join(' ')} `).join('|'),
+      literalNames: names.map((name) => `| ${getWords(name).join(' ')} |`).join(''),
       nameKeys,
       allKeys: nameKeys + serializePhrases(keywords),
     };
@@ -58,13 +58,17 @@ export function searchIndex(index, query) {
   const joinedPattern = toPattern(keys.reduce(joinKeys));
   const isMatch = (text) => text.includes(joinedPattern) || wordPatterns.every((pattern) => text.includes(pattern));
 
-  const [wholeWordMatches, prefixMatches, nameMatches, keywordMatches] = [[], [], [], []];
-  for (const { item, literalNames, nameKeys, allKeys } of index) {
+  /** From 0 to 4: a whole name, whole words of one, the beginning of a word, a name's sound, a keyword's. -1 is no match. */
+  function rankEntry({ literalNames, nameKeys, allKeys }) {
     if (literalNames.includes(literalPrefix)) {
-      (literalNames.includes(`${literalPrefix} `) ? wholeWordMatches : prefixMatches).push(item);
-    } else if (isMatch(allKeys)) {
-      (isMatch(nameKeys) ? nameMatches : keywordMatches).push(item);
+      if (literalNames.includes(`|${literalPrefix} |`)) return 0;
+      return literalNames.includes(`${literalPrefix} `) ? 1 : 2;
     }
+    if (!isMatch(allKeys)) return -1;
+    return isMatch(nameKeys) ? 3 : 4;
   }
-  return [...wholeWordMatches, ...prefixMatches, ...nameMatches, ...keywordMatches];
+
+  const itemsByRank = [[], [], [], [], []];
+  for (const entry of index) itemsByRank[rankEntry(entry)]?.push(entry.item);
+  return itemsByRank.flat();
 }
