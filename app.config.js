@@ -32,6 +32,7 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   ios: {
@@ -40,6 +41,7 @@ module.exports = {
     infoPlist: { UIBackgroundModes: ['audio'] },
   },
   plugins: [
+    './plugins/withoutIosBackup',
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR }],
     [
       '@react-native-community/datetimepicker',
