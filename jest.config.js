@@ -7,6 +7,11 @@ const createPhoneProject = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/test/app/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
+  // Metro takes these from source, through the "react-native" field that Jest ignores. Their builds hold stale worklets.
+  moduleNameMapper: {
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    '^react-native-gesture-handler(/ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components$1',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`],
 });
 

@@ -43,7 +43,7 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
-const emitAppState = (appState) =>
+export const emitAppState = (appState) =>
   act(async () => {
     AppState.addEventListener.mock.calls.forEach(([type, listener]) => type === 'change' && listener(appState));
   });

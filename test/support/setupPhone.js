@@ -11,3 +11,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+jest.mock('react-native-track-player', () => require('./trackPlayerMock').createTrackPlayerMock());
+jest.mock('expo-asset', () => ({
+  ...jest.requireActual('expo-asset'),
+  Asset: { loadAsync: async () => [{ localUri: 'file:///artwork.png' }] },
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -43,6 +43,7 @@ export function createTestDevice({ settings = {}, isOnline = true, ...adapters }
     player: createFakePlayer(),
     createUuid: randomUUID,
     shareText: jest.fn(),
+    setColorScheme: jest.fn(),
     DatePicker: jest.fn(() => null),
     ...adapters,
   };
