@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getNameLength, MAX_NAME_LENGTH } from '../services/collections';
 import { useCollections } from '../stores/hooks';
 import { createThemedStyles, radii, spacing } from '../theme';
@@ -18,6 +19,8 @@ export function CollectionNameDialog({ collection, initialName = '', prayerIds, 
   const [name, setName] = useState(collection?.name ?? initialName);
   const [error, setError] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
+  const errorMessage = error && t(`collections.nameErrors.${error}`, { maxLength: MAX_NAME_LENGTH });
+  useAnnouncement(errorMessage);
 
   function changeName(nextName) {
     setName(nextName);
@@ -68,7 +71,7 @@ export function CollectionNameDialog({ collection, initialName = '', prayerIds, 
       />
       {error && (
         <AppText role="alert" aria-live="polite" variant="caption" color="inauspicious">
-          {t(`collections.nameErrors.${error}`, { maxLength: MAX_NAME_LENGTH })}
+          {errorMessage}
         </AppText>
       )}
     </AppDialog>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -7,6 +8,7 @@ import { Icon } from './Icon';
 /** A message that stays in the page. `children` is an optional control after it. */
 export function InlineNotice({ icon = 'information-outline', message, isError, children }) {
   const styles = useStyles();
+  useAnnouncement(isError && message);
   return (
     <View aria-live="polite" style={[styles.notice, isError && styles.error]}>
       <Icon name={icon} size={20} color={isError ? 'inauspicious' : 'primary'} />

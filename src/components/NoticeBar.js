@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useNotice } from '../stores/hooks';
 import { radii } from '../theme';
 import { AppText } from './AppText';
@@ -15,9 +16,11 @@ export function NoticeBar() {
   const notice = useNotice((state) => state.notice);
   const dismissNotice = useNotice((state) => state.dismissNotice);
   const isFocused = useIsFocused();
-  if (!notice || !isFocused) return null;
+  const message = notice && isFocused ? t(notice.messageKey, notice.values) : null;
+  useAnnouncement(message);
+  if (!message) return null;
 
-  const { id, messageKey, values, action } = notice;
+  const { id, action } = notice;
   return (
     <Snackbar
       key={id}
@@ -28,7 +31,7 @@ export function NoticeBar() {
       wrapperStyle={styles.wrapper}
       style={styles.bar}
     >
-      <AppText color="inverseOnSurface">{t(messageKey, values)}</AppText>
+      <AppText color="inverseOnSurface">{message}</AppText>
     </Snackbar>
   );
 }

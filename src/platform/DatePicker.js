@@ -1,24 +1,31 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { DatePickerDialog } from '../components/DatePickerDialog';
 import { useTheme } from '../theme';
 
-function SystemPicker({ date, minDate, maxDate, onSelect, ...pickerProps }) {
-  return (
-    <DateTimePicker
-      value={parseISO(date)}
-      minimumDate={parseISO(minDate)}
-      maximumDate={endOfDay(parseISO(maxDate))}
-      onValueChange={(_event, value) => onSelect(formatISO(value, { representation: 'date' }))}
-      {...pickerProps}
-    />
+const toPickerProps = ({ date, minDate, maxDate, onSelect }) => ({
+  value: parseISO(date),
+  minimumDate: parseISO(minDate),
+  maximumDate: endOfDay(parseISO(maxDate)),
+  onValueChange: (_event, value) => onSelect(formatISO(value, { representation: 'date' })),
+});
+
+/** Opens the dialog once. The library's component would open it again, and reset it, at every re-render. */
+function AndroidDatePicker(props) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...toPickerProps(props), onDismiss: props.onDismiss }),
   );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
 }
 
 /** On iOS the picker is a view that reports every change, so a dialog holds it and confirms the choice. */
@@ -28,11 +35,8 @@ function IosDatePicker({ date, minDate, maxDate, onSelect, onDismiss }) {
   const [draftDate, setDraftDate] = useState(date);
   return (
     <DatePickerDialog onConfirm={() => onSelect(draftDate)} onDismiss={onDismiss}>
-      <SystemPicker
-        date={draftDate}
-        minDate={minDate}
-        maxDate={maxDate}
-        onSelect={setDraftDate}
+      <DateTimePicker
+        {...toPickerProps({ date: draftDate, minDate, maxDate, onSelect: setDraftDate })}
         display="inline"
         locale={`${i18n.language}-IN`}
         themeVariant={dark ? 'dark' : 'light'}
@@ -47,6 +51,6 @@ function IosDatePicker({ date, minDate, maxDate, onSelect, onDismiss }) {
  * The system date picker, open while mounted. Its props are `date`, `minDate`, `maxDate`, `onSelect(date)` and
  * `onDismiss`; dates are 'YYYY-MM-DD', so no time zone can shift them.
  */
-export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : SystemPicker;
+export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

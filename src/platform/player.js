@@ -1,5 +1,7 @@
 import { Asset } from 'expo-asset';
+import { Platform } from 'react-native';
 import TrackPlayer, {
+  AndroidAudioContentType,
   AppKilledPlaybackBehavior,
   Capability,
   Event,
@@ -15,16 +17,22 @@ const STATUSES = { [State.Playing]: 'playing', [State.Error]: 'failed', [State.E
 const PREPARING_STATES = [State.Loading, State.Buffering, State.Ready];
 const PROGRESS_INTERVAL_SEC = 0.5;
 
+const PLAYER_OPTIONS = {
+  // iOS pauses for an interruption by itself; there this option would also start a paused prayer after a call.
+  autoHandleInterruptions: Platform.OS === 'android',
+  // Android pauses speech when another app takes the audio focus, where it would only lower music.
+  androidAudioContentType: AndroidAudioContentType.Speech,
+};
+
 /** Android allows this only in the foreground. Resolves to the URI of the lock-screen artwork. */
 async function setUpNativePlayer() {
   // A JavaScript reload leaves the native player running.
-  await TrackPlayer.setupPlayer({ autoHandleInterruptions: true }).catch((error) => {
+  await TrackPlayer.setupPlayer(PLAYER_OPTIONS).catch((error) => {
     if (error.code !== 'player_already_initialized') throw error;
   });
   const transportControls = [Capability.Play, Capability.Pause, Capability.SkipToPrevious, Capability.SkipToNext];
   await TrackPlayer.updateOptions({
     android: {
-      alwaysPauseOnInterruption: true,
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,
     },
     capabilities: [...transportControls, Capability.SeekTo],

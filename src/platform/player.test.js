@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import TrackPlayer, { changeState, emitEvent, Event, resetNativeSide, State } from 'react-native-track-player';
 
 import { getStreamUrl } from '../../test/support/catalogFixtures';
@@ -24,10 +25,12 @@ test('the native player is not started before the first play', async () => {
   expect(TrackPlayer.setupPlayer).not.toHaveBeenCalled();
 });
 
-test('interruptions pause playback', async () => {
+test('Android pauses on focus loss, and iOS does not start by itself after a call', async () => {
   await startPlaying();
-  expect(TrackPlayer.setupPlayer).toHaveBeenCalledWith({ autoHandleInterruptions: true });
-  expect(TrackPlayer.updateOptions.mock.lastCall[0].android.alwaysPauseOnInterruption).toBe(true);
+  expect(TrackPlayer.setupPlayer).toHaveBeenCalledWith({
+    autoHandleInterruptions: { android: true, ios: false }[Platform.OS],
+    androidAudioContentType: 'speech',
+  });
 });
 
 test('the native player holds the whole queue, with titles and artwork', async () => {

@@ -1,3 +1,5 @@
+import { rejectOnAbort } from './abortable';
+
 /**
  * GETs `url` and resolves to its body, which is empty for status 204. Rejects on a status outside 200-299, on a body
  * over `maxBytes`, and when `timeoutMs` passes before the body is complete.
@@ -15,10 +17,11 @@ export async function fetchText(fetch, url, { timeoutMs, maxBytes }) {
     if (!response.body) return '';
 
     const reader = response.body.getReader();
+    const readChunk = () => rejectOnAbort(reader.read(), controller.signal);
     const decoder = new TextDecoder();
     let text = '';
     let byteCount = 0;
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    for (let chunk = await readChunk(); !chunk.done; chunk = await readChunk()) {
       byteCount += chunk.value.length;
       assertSize(byteCount);
       text += decoder.decode(chunk.value, { stream: true });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startStores } from '../../test/support/startStores';
 import { createTestDevice, restartDevice } from '../../test/support/testDevice';

@@ -30,9 +30,12 @@ test('Speed changes the playback rate', async () => {
   expect(device.player.audio.playbackRate).toBe(1.25);
 });
 
-test('the slider seeks', async () => {
+test.each([
+  ['a finger', 'slidingComplete'],
+  ['a screen reader', 'valueChange'],
+])('%s seeks with the slider', async (_description, eventName) => {
   const device = await renderPlayer();
-  fireEvent(screen.getByLabelText('Position'), 'slidingComplete', 75);
+  fireEvent(screen.getByLabelText('Position'), eventName, 75);
   await advanceTime();
   expect(device.player.audio.currentTime).toBe(75);
 });

@@ -40,6 +40,7 @@ export function createTrackPlayerMock() {
     Event,
     State,
     ...jest.requireActual(`${constantsPath}/AppKilledPlaybackBehavior`),
+    ...jest.requireActual(`${constantsPath}/AndroidAudioContentType`),
     Capability: createEnumeration('Play', 'Pause', 'SkipToPrevious', 'SkipToNext', 'SeekTo'),
     RepeatMode: createEnumeration('Off', 'Track', 'Queue'),
     PitchAlgorithm: createEnumeration('Voice'),

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,9 +16,14 @@ export function SeekBar() {
   const seekTo = usePlayback((state) => state.seekTo);
   // Progress ticks must not pull the thumb from under the finger.
   const [draggedSec, setDraggedSec] = useState(null);
+  const isDraggingRef = useRef(false);
   const shownSec = Math.min(draggedSec ?? positionSec, durationSec);
 
+  // TalkBack changes the value without starting or completing a slide.
+  const changeValue = (valueSec) => (isDraggingRef.current ? setDraggedSec(valueSec) : seekTo(valueSec));
+
   async function finishDrag(targetSec) {
+    isDraggingRef.current = false;
     await seekTo(targetSec);
     setDraggedSec(null);
   }
@@ -31,8 +36,8 @@ export function SeekBar() {
         accessibilityValue={{ text: `${formatPosition(shownSec)} / ${formatPosition(durationSec)}` }}
         value={shownSec}
         maximumValue={Math.max(1, durationSec)}
-        onSlidingStart={setDraggedSec}
-        onValueChange={(valueSec) => setDraggedSec((previousSec) => (previousSec === null ? null : valueSec))}
+        onSlidingStart={() => (isDraggingRef.current = true)}
+        onValueChange={changeValue}
         onSlidingComplete={finishDrag}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.highlight}

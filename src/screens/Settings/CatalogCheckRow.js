@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCatalogUpdate, useLibrary } from '../../stores/hooks';
 import { useTheme } from '../../theme';
 
@@ -22,6 +23,8 @@ export function CatalogCheckRow() {
   const { status, addedCount, checkNow, clearResult } = useCatalogUpdate((state) => state);
   const prayerCount = useLibrary((state) => state.prayers.length);
   const isChecking = status === 'checking';
+  const message = t(`catalogUpdate.${status}`, { count: status === 'added' ? addedCount : prayerCount });
+  useAnnouncement(status !== 'idle' && message);
   useEffect(() => clearResult, [clearResult]);
   return (
     <ListRow
@@ -29,7 +32,7 @@ export function CatalogCheckRow() {
       aria-busy={isChecking}
       icon="cloud-sync-outline"
       title={t('catalogUpdate.check')}
-      subtitle={t(`catalogUpdate.${status}`, { count: status === 'added' ? addedCount : prayerCount })}
+      subtitle={message}
       trailing={
         isChecking ? (
           <ActivityIndicator color={colors.primary} />

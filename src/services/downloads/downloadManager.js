@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import { deleteDownloads, listDownloads, saveDownloads } from '../../db/downloadRepository';
 import { getCatalogUrl } from '../catalog/catalogUrl';
-import { waitUntilOnline } from './abortable';
+import { waitUntilOnline } from '../abortable';
 import { transferFile } from './transferFile';
 
 const MIN_FREE_BYTES = 50_000_000;

@@ -1,4 +1,4 @@
-import { rejectOnAbort, waitForDelay, waitUntilOnline } from './abortable';
+import { rejectOnAbort, waitForDelay, waitUntilOnline } from '../abortable';
 
 /** One delay before each of the three retries; an attempt without progress for `stallTimeoutMs` has failed. */
 const DEFAULT_TIMING = { retryDelaysMs: [1000, 3000, 6000], stallTimeoutMs: 30_000 };

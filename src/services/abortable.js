@@ -1,6 +1,6 @@
 /**
- * Settles like `promise`, or rejects as soon as `signal` aborts. A cancelled expo-file-system download can stay
- * pending for ever on Android, so no caller waits for the operation itself to end.
+ * Settles like `promise`, or rejects as soon as `signal` aborts. An aborted expo-file-system download (Android)
+ * or expo/fetch body (iOS) can stay pending for ever, so no caller waits for the operation itself to end.
  */
 export function rejectOnAbort(promise, signal) {
   return new Promise((resolve, reject) => {
