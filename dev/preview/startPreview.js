@@ -23,13 +23,13 @@ async function waitUntilBundled(url, expo) {
 }
 
 /** Starts what `npm run dev` starts, on free ports, with a Chromium. Resolves to `{ url, host, browser, close }`. */
-export async function startPreview() {
+export async function startPreview({ isProduction = false } = {}) {
   const host = await startStandInHost();
   const port = await getPort();
   const expo = startExpo({
     port,
     standInPort: host.port,
-    options: ['--localhost'],
+    options: ['--localhost', ...(isProduction ? ['--no-dev', '--minify'] : [])],
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const url = `http://localhost:${port}`;
