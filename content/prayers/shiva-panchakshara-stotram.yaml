@@ -5,7 +5,8 @@ title:
   hi: शिव पञ्चाक्षर स्तोत्रम्
   roman: Shiva Panchakshara Stotram
   en: Shiva Panchakshara Stotram
-alternativeTitles: [Nagendra Haraya, Shiv Panchakshar Stotra, नागेन्द्रहाराय, शिव पंचाक्षर स्तोत्र]
+alternativeTitles:
+  [Om Namah Shivaya, ॐ नमः शिवाय, Nagendra Haraya, Shiv Panchakshar Stotra, नागेन्द्रहाराय, शिव पंचाक्षर स्तोत्र]
 author:
   hi: आदि शंकराचार्य
   en: Adi Shankaracharya

@@ -40,6 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceVariant,
   },
-  title: { marginTop: spacing.sm },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm },
   message: { paddingHorizontal: spacing.md, marginBottom: spacing.sm },
 }));

@@ -9,7 +9,7 @@ import { Card } from './Card';
 import { Chevron } from './ListRow';
 
 /** A card that opens the festival's detail screen. */
-export function FestivalLink({ festival, overline }) {
+export function FestivalLink({ festival, overline, subtitle }) {
   const navigation = useNavigation();
   const localize = useLocalize();
   const { festivalId, date, deityId } = festival;
@@ -21,6 +21,11 @@ export function FestivalLink({ festival, overline }) {
           {overline}
         </AppText>
         <AppText variant="heading">{localize(festival, 'name')}</AppText>
+        {subtitle && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
       </View>
       <Chevron />
     </Card>

@@ -7,6 +7,9 @@ import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** A title up to this length is never cut; the controls give way instead. */
+const SHORT_TITLE_LENGTH = 11;
+
 /** The top bar, clear of the status bar. `children` are the controls at its right end. */
 export function ScreenHeader({ title, titleColor, leading, hasBackButton, children }) {
   const { t } = useTranslation();
@@ -16,7 +19,7 @@ export function ScreenHeader({ title, titleColor, leading, hasBackButton, childr
     <View style={[styles.header, { marginTop: top }, !hasBackButton && styles.inset]}>
       {hasBackButton && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
       {leading}
-      <View style={[styles.title, hasBackButton && styles.shrinkingTitle]}>
+      <View style={[styles.title, title?.length > SHORT_TITLE_LENGTH && styles.shrinkingTitle]}>
         {Boolean(title) && (
           <AppText role="heading" variant="title" color={titleColor} numberOfLines={1} maxFontSizeMultiplier={1}>
             {title}
@@ -28,16 +31,17 @@ export function ScreenHeader({ title, titleColor, leading, hasBackButton, childr
   );
 }
 
-export function SearchButton() {
+export function SearchButton({ params }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon="magnify" label={t('library.search.open')} onPress={() => navigation.navigate('Search')} />;
+  return (
+    <IconButton icon="magnify" label={t('library.search.open')} onPress={() => navigation.navigate('Search', params)} />
+  );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   inset: { paddingLeft: spacing.md },
   title: { flexGrow: 1, paddingRight: spacing.sm },
-  // A tab's title is short, so there the controls give way instead.
   shrinkingTitle: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { SkyScene } from './artwork/SkyScene';
 import { getSkyPalette } from './artwork/skyPalettes';
 
 /** Width of the corner that holds the sun and the tallest temple, which text must not cover. */
-const SKYLINE_CLEARANCE = 96;
+const SKYLINE_CLEARANCE = 80;
 
 /** The illustrated top of a card. `details` are lines under the title; `children` follow them. */
 export function SkyBand({ period, leading, overline, title, details, children }) {
@@ -45,7 +45,7 @@ export function SkyBand({ period, leading, overline, title, details, children })
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', gap: 14, padding: spacing.md, paddingTop: 14 },
+  band: { flexDirection: 'row', gap: 12, padding: spacing.md, paddingTop: 14 },
   texts: { flex: 1 },
   details: { minHeight: 54, marginRight: SKYLINE_CLEARANCE, alignItems: 'flex-start' },
 });

@@ -16,6 +16,7 @@ const DETAIL_SCREEN_LOADERS = {
   Reader: () => require('../screens/Reader/ReaderScreen').ReaderScreen,
   Search: () => require('../screens/Search/SearchScreen').SearchScreen,
   FestivalDetail: () => require('../screens/FestivalDetail/FestivalDetailScreen').FestivalDetailScreen,
+  FestivalPanchang: () => require('../screens/Panchang/PanchangScreen').PanchangScreen,
   CollectionDetail: () => require('../screens/CollectionDetail/CollectionDetailScreen').CollectionDetailScreen,
   PrayerPicker: () => require('../screens/PrayerPicker/PrayerPickerScreen').PrayerPickerScreen,
   Downloads: () => require('../screens/Downloads/DownloadsScreen').DownloadsScreen,

@@ -17,6 +17,7 @@ export const linking = {
       },
       Reader: 'prayer/:prayerId',
       FestivalDetail: 'festival/:festivalId/:date?',
+      FestivalPanchang: 'day/:date?',
       Player: { path: 'player', alias: ['notification.click'] },
       PrayerList: 'prayers/list',
       CollectionDetail: 'collection/:collectionId',

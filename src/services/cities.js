@@ -5,6 +5,13 @@ export const DEFAULT_CITY_ID = 'new-delhi';
 
 const POPULAR_CITY_IDS = ['new-delhi', 'mumbai', 'varanasi', 'bengaluru', 'kolkata', 'chennai', 'hyderabad', 'ayodhya'];
 
+const STATE_ALIASES = {
+  Odisha: ['Orissa', 'उड़ीसा'],
+  'Uttar Pradesh': ['UP', 'यूपी'],
+  'Madhya Pradesh': ['MP', 'एमपी'],
+  Uttarakhand: ['Uttaranchal'],
+};
+
 let cityIndex;
 
 /** In the alphabetical order of `language`; the data file is in English order. */
@@ -22,7 +29,7 @@ export const listPopularCities = () => POPULAR_CITY_IDS.map(findCity);
 export function searchCities(query) {
   cityIndex ??= createSearchIndex(cities, (city) => ({
     names: [city.name, city.nameHi, ...city.aliases],
-    keywords: [city.state, city.stateHi],
+    keywords: [city.state, city.stateHi, ...(STATE_ALIASES[city.state] ?? [])],
   }));
   return searchIndex(cityIndex, query);
 }

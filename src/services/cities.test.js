@@ -25,6 +25,14 @@ test("a city's own name, in either script, finds a city of that name first", () 
   expect(misses).toEqual([]);
 });
 
+test.each([
+  ['goa', 'Goa'],
+  ['orissa', 'Odisha'],
+  ['MP', 'Madhya Pradesh'],
+])('"%s" finds a city of %s first', (query, expectedState) => {
+  expect(searchCities(query)[0].state).toBe(expectedState);
+});
+
 test('every suggested city exists', () => {
   expect(listPopularCities()).not.toContain(undefined);
 });

@@ -11,8 +11,11 @@ export const normalizeName = (name) =>
 
 const getNameKey = (name) => normalizeName(name).toLowerCase();
 
-/** Counts code points, so that an emoji is not counted twice. */
-export const getNameLength = (name) => [...normalizeName(name)].length;
+/** Counts letters and emoji as people do: up to three vowel signs, other marks or joiners add nothing to one. */
+export const getNameLength = (name) =>
+  normalizeName(name)
+    .replace(/^[\u200c\u200d ]+/, '')
+    .match(/.[\p{M}\u200c\u200d]{0,3}/gu)?.length ?? 0;
 
 /** Returns 'empty', 'tooLong', 'duplicate' or null. `collectionId` is the collection being renamed, if any. */
 export function findNameError(name, collections, collectionId) {

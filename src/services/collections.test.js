@@ -9,9 +9,11 @@ test.each([
   ['CAFE\u0301   morning ', 'duplicate'],
   [` ${'a'.repeat(40)} `, null],
   ['🪔'.repeat(40), null],
-  ['मंगलवार', null],
+  ['\u200d', 'empty'],
+  [`क${'ा'.repeat(500)}`, 'tooLong'],
+  ['श्री लक्ष्मी नृसिंह प्रातः स्मरण स्तोत्र संग्रह', null],
   ["'); DROP TABLE collections; --", null],
-])('the name "%s" has the error %s', (name, expectedError) => {
+])('the name %j has the error %s', (name, expectedError) => {
   expect(findNameError(name, collections)).toBe(expectedError);
 });
 

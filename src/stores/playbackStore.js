@@ -54,7 +54,7 @@ export function createPlaybackStore(dependencies) {
       createTrack,
       getState: get,
       setState: set,
-      onFailure: (failure) => showNotice(`playback.${failure}`),
+      onNotice: (noticeId) => showNotice(`playback.${noticeId}`),
     });
     return {
       ...DEFAULT_PLAYBACK,

@@ -61,14 +61,28 @@ test.each([
   expect(app.playback).toMatchObject({ index: expectedIndex, positionSec: 0 });
 });
 
-test('a prayer of the queue is played within it', async () => {
+test('a prayer of the playing queue is played within it', async () => {
   const { app, playQueue } = await startPlayer();
   await playQueue();
   await app.playback.playPrayer('lingashtakam');
   expect(app.playback).toMatchObject({ queue: QUEUE, index: 2, queueTitle: 'Morning' });
 });
 
+test('a prayer of a paused queue is played alone', async () => {
+  const { app, playQueue } = await startPlayer();
+  await playQueue();
+  await app.playback.pause();
+  await app.playback.playPrayer('gayatri-mantra');
+  expect(app.playback.queue).toEqual(['gayatri-mantra']);
+});
+
 describe('offline', () => {
+  test('a playlist says that it will skip prayers', async () => {
+    const { app, playQueue } = await startPlayer({ downloadedIds: ['lingashtakam'], isOnline: false });
+    await playQueue();
+    expect(app.notice.notice.messageKey).toBe('playback.skippingOffline');
+  });
+
   test('a playlist skips what is not downloaded', async () => {
     const { playQueue, finishTrack, listPlayedIds } = await startPlayer({
       downloadedIds: ['shiv-aarti', 'lingashtakam'],

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import publicHolidays from '../fixtures/publicHolidays.json';
 import { createJsonFetch } from '../support/catalogFixtures';
 import { pressControl, renderApp } from '../support/renderApp';
-import { listPrayerTitles } from '../support/userSteps';
+import { goBack, listPrayerTitles, searchFor } from '../support/userSteps';
 
 const renderCalendar = (options) =>
   renderApp({ url: 'nityadeep://festivals', fetch: createJsonFetch(publicHolidays), ...options });
@@ -52,6 +52,20 @@ describe('a festival', () => {
     await renderFestival('diwali');
     await pressControl(/That day's Panchang/);
     expect(screen.getByText('29 October 2027')).toBeVisible();
+  });
+
+  test('is returned to from that Panchang', async () => {
+    await renderFestival('diwali');
+    await pressControl(/That day's Panchang/);
+    await goBack();
+    expect(screen.getByRole('heading', { name: 'Diwali' })).toBeVisible();
+  });
+
+  test('is found by search under an alias', async () => {
+    await renderCalendar();
+    await pressControl('Search');
+    await searchFor('deepavali');
+    expect(screen.getByText('Friday, 29 October 2027')).toBeVisible();
   });
 
   test('plays its prayers under its name', async () => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AppText } from '../../src/components/AppText';
 import { advanceTime, pressControl, renderApp, restartApp } from '../support/renderApp';
-import { createCollection } from '../support/userSteps';
+import { createCollection, finishTrack } from '../support/userSteps';
 
 // Every text on screen renders through AppText, so its calls show what was rendered again.
 jest.mock('../../src/components/AppText', () => ({
@@ -51,6 +51,13 @@ test('Read along opens the reader', async () => {
   await renderPlayer();
   await pressControl('Read along');
   expect(screen.getByRole('button', { name: 'Larger text' })).toBeVisible();
+});
+
+test('the reader moves on with the queue', async () => {
+  const device = await renderPlayer();
+  await pressControl('Read along');
+  await finishTrack(device);
+  expect(screen.getByRole('heading', { name: 'Hanuman Chalisa' })).toBeVisible();
 });
 
 test('the queue returns, paused, after a restart', async () => {

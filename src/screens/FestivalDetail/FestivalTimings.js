@@ -40,12 +40,12 @@ export function FestivalTimings({ festival, today }) {
             titleVariant="bodyStrong"
             titleColor="primary"
             trailing={<Chevron />}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Panchang', params: { date } })}
+            onPress={() => navigation.push('FestivalPanchang', { date })}
           />
         )}
       </RowGroup>
       <AppText variant="caption" color="onSurfaceVariant" style={styles.note}>
-        {t('festivals.datesFollowDelhi')}
+        {t(festival.kind === 'ekadashi' ? 'festivals.ekadashiFollowsSmarta' : 'festivals.datesFollowDelhi')}
       </AppText>
     </>
   );

@@ -55,7 +55,7 @@ export function FestivalsScreen() {
   return (
     <>
       <ScreenHeader title={t('common.tabs.Festivals')}>
-        <SearchButton />
+        <SearchButton params={{ isFestivalSearch: true }} />
       </ScreenHeader>
       <SectionedList
         sections={sections}

@@ -20,7 +20,7 @@ import { DayDetails } from './DayDetails';
 import { DaySwipe } from './DaySwipe';
 import { PreviousDayNotice } from './PreviousDayNotice';
 
-/** Without a `date` parameter the screen follows today. */
+/** A tab, and also a stack screen that a festival opens. Without a `date` parameter the screen follows today. */
 export function PanchangScreen({ navigation, route }) {
   const { t } = useAlmanacText();
   const localize = useLocalize();
@@ -41,7 +41,7 @@ export function PanchangScreen({ navigation, route }) {
 
   return (
     <>
-      <ScreenHeader title={t('common.tabs.Panchang')}>
+      <ScreenHeader hasBackButton={route.name === 'FestivalPanchang'} title={t('common.tabs.Panchang')}>
         <Chip
           icon="map-marker-outline"
           label={localize(city, 'name')}

@@ -48,7 +48,7 @@ export function SkyCard({ panchang, now, onExplain }) {
     <Card>
       <SkyBand
         period={panchang.date === getIstDate(now) ? getSkyPeriod(now, panchang) : 'dawn'}
-        leading={<MoonPhase elongationDegrees={panchang.moonPhase.elongationDegrees} size={48} />}
+        leading={<MoonPhase elongationDegrees={panchang.moonPhase.elongationDegrees} size={44} />}
         title={getLunarDateName(panchang.lunarMonth, panchang.tithis[0].number)}
         details={[
           formatDate(panchang.date, 'long'),

@@ -9,10 +9,10 @@ import { selectCurrentPrayerId } from '../../stores/playbackStore';
 
 function QueueRow({ prayer }) {
   const isCurrent = usePlayback((state) => selectCurrentPrayerId(state) === prayer.id);
-  const playPrayer = usePlayback((state) => state.playPrayer);
+  const skipToPrayer = usePlayback((state) => state.skipToPrayer);
   const currentProps = isCurrent && { titleColor: 'primary', trailing: <Icon name="equalizer" color="primary" /> };
   return (
-    <PrayerRow prayer={prayer} aria-selected={isCurrent} onPress={() => playPrayer(prayer.id)} {...currentProps} />
+    <PrayerRow prayer={prayer} aria-selected={isCurrent} onPress={() => skipToPrayer(prayer.id)} {...currentProps} />
   );
 }
 

@@ -21,7 +21,7 @@ export function PrayerText({ prayer }) {
   const defaultScript = useSettings((state) => state.script);
   const fontScale = useSettings((state) => state.fontScale);
   const isMeaningShown = useSettings((state) => state.isMeaningShown);
-  const playPrayer = usePlayback((state) => state.playPrayer);
+  const skipToPrayer = usePlayback((state) => state.skipToPrayer);
   const isPlaying = usePlayback(selectIsActive);
   const [chosenScript, setChosenScript] = useState(null);
 
@@ -38,7 +38,7 @@ export function PrayerText({ prayer }) {
 
   function seekToVerse(verseIndex) {
     startFollowing();
-    playPrayer(prayer.id, prayer.verseStartsSec[verseIndex]);
+    skipToPrayer(prayer.id, prayer.verseStartsSec[verseIndex]);
   }
 
   return (

@@ -13,6 +13,7 @@ import { usePrayer } from '../../hooks/usePrayer';
 import { useLibrary } from '../../stores/hooks';
 import { AddToCollectionSheet } from './AddToCollectionSheet';
 import { PrayerText } from './PrayerText';
+import { useFollowQueue } from './useFollowQueue';
 
 function KeepAwake() {
   // Android rejects the release when the activity is already gone.
@@ -20,7 +21,7 @@ function KeepAwake() {
   return null;
 }
 
-export function ReaderScreen({ route }) {
+export function ReaderScreen({ navigation, route }) {
   const { prayerId } = route.params;
   const { t } = useTranslation();
   const isFocused = useIsFocused();
@@ -29,6 +30,7 @@ export function ReaderScreen({ route }) {
   const recordOpening = useLibrary((state) => state.recordOpening);
   const prayer = usePrayer(prayerId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useFollowQueue(navigation, prayerId);
 
   useEffect(() => {
     if (isInLibrary) recordOpening(prayerId);

@@ -6,7 +6,7 @@ import { createPlayerDriver } from './playerDriver';
 /** Later than this, "previous" restarts the current prayer. */
 const RESTART_THRESHOLD_SEC = 3;
 
-function defineCommands(driver, { player, getState, setState }) {
+function defineCommands(driver, { player, getState, setState, onNotice }) {
   const { startFrom } = driver;
 
   async function seekTo(positionSec) {
@@ -14,19 +14,29 @@ function defineCommands(driver, { player, getState, setState }) {
     if (driver.hasLoadedTracks()) await player.seekTo(positionSec);
   }
 
+  async function playIfAvailable(prayerId, index, options) {
+    if (await driver.areAllPlayable([prayerId])) await startFrom(index, options);
+    else driver.reportFailure([prayerId]);
+  }
+
   return {
     seekTo,
 
     async playQueue(queue, queueTitle) {
       if (!(await startFrom(0, { changes: { queue, queueTitle } }))) driver.reportFailure(queue);
+      else if (!(await driver.areAllPlayable(queue))) onNotice('skippingOffline');
     },
 
-    /** Plays within the queue if it holds the prayer, and otherwise alone. */
-    async playPrayer(prayerId, positionSec = 0) {
-      const index = getState().queue.indexOf(prayerId);
-      if (!(await driver.isPlayable(prayerId))) driver.reportFailure([prayerId]);
-      else if (index !== -1) await startFrom(index, { positionSec });
-      else await startFrom(0, { positionSec, changes: { queue: [prayerId], queueTitle: null } });
+    /** Plays a prayer of the queue, and goes on from there. */
+    skipToPrayer: (prayerId, positionSec) =>
+      playIfAvailable(prayerId, getState().queue.indexOf(prayerId), { positionSec }),
+
+    /** Plays the prayer alone, unless it is part of a queue that is playing. */
+    playPrayer(prayerId) {
+      const { queue, status } = getState();
+      return status !== 'paused' && queue.includes(prayerId)
+        ? playIfAvailable(prayerId, queue.indexOf(prayerId))
+        : playIfAvailable(prayerId, 0, { changes: { queue: [prayerId], queueTitle: null } });
     },
 
     async resume() {

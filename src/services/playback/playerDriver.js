@@ -18,7 +18,7 @@ const describeTrack = (queue, { id, audioPath, durationSec }, positionSec) => ({
  * The player is given every track that can play, so it advances by itself with the screen off.
  * `createTrack(prayerId)` returns `{ id, url, isLocal, audioPath, durationSec, title, artist }` or null.
  */
-export function createPlayerDriver({ player, network, createTrack, getState, setState, onFailure }) {
+export function createPlayerDriver({ player, network, createTrack, getState, setState, onNotice }) {
   /** Tracks that failed since the last command or completed track. Skipping them ends a run of failures. */
   const failedIds = new Set();
   let loadedTracks = [];
@@ -71,7 +71,7 @@ export function createPlayerDriver({ player, network, createTrack, getState, set
     await player.pause();
   }
 
-  const reportFailure = (queue) => onFailure(getFailure(queue));
+  const reportFailure = (queue) => onNotice(getFailure(queue));
 
   async function stopWithFailure() {
     reportFailure(getState().queue);
@@ -127,7 +127,7 @@ export function createPlayerDriver({ player, network, createTrack, getState, set
     followProgress,
     isCurrentTrackLoaded,
     hasLoadedTracks: () => loadedTracks.length > 0,
-    isPlayable: async (prayerId) => (await listPlayableTracks([prayerId])).length > 0,
+    areAllPlayable: async (prayerIds) => (await listPlayableTracks(prayerIds)).length === prayerIds.length,
     clearFailedTracks: () => failedIds.clear(),
   };
 }

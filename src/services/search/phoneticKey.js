@@ -45,6 +45,10 @@ const SPELLING_RULES = [
   [/oo/g, 'u'],
   [/au|ou/g, 'o'],
   [/(?!^)a/g, ''],
+  // ऋ is written ri, ru or r: Krishna, Krushna, Krsna.
+  [/([^eiou])r[iu]/g, '$1r'],
+  [/iu/g, 'u'],
+  [/strotr?/g, 'stotr'],
   [/(.)\1/g, '$1'],
 ];
 

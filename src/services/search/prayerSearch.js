@@ -1,4 +1,5 @@
 import { CATEGORIES } from '../prayers/categories';
+import { splitWords } from './phoneticKey';
 import { createSearchIndex, searchIndex } from './searchIndex';
 
 const KEYWORDS_BY_CATEGORY = {
@@ -8,6 +9,14 @@ const KEYWORDS_BY_CATEGORY = {
   bhajan: ['Bhajans'],
   stotram: ['Stotrams', 'Stotras', 'Stuti'],
 };
+
+/** Honorifics and fillers that people add to a title. */
+const OPTIONAL_WORDS = new Set(
+  splitWords(`
+    shri shree sri sree lord god goddess bhagwan bhagavan ji ki ka ke of the in hindi english sanskrit lyrics prayer
+    prayers path paath jaap jap श्री भगवान जी की का के पाठ जाप प्रार्थना
+  `),
+);
 
 const indexesByPrayerList = new WeakMap();
 
@@ -20,8 +29,8 @@ function createPrayerIndex(prayers, deitiesById) {
       names: [prayer.titleEn, prayer.titleRoman, prayer.titleHi],
       keywords: [
         ...prayer.alternativeTitles,
-        prayer.firstLineRoman,
-        prayer.firstLineHi,
+        prayer.firstLineRoman ?? '',
+        prayer.firstLineHi ?? '',
         ...KEYWORDS_BY_CATEGORY[prayer.category],
         ...(deity ? [deity.nameEn, deity.nameHi, ...deity.aliases] : []),
       ],
@@ -38,7 +47,7 @@ export function getPrayerIndex(prayers, deitiesById) {
 /** Returns `[{ category, prayers }]`, with the category of the best match first. */
 export function searchPrayers(index, query) {
   const sections = new Map();
-  for (const prayer of searchIndex(index, query)) {
+  for (const prayer of searchIndex(index, query, OPTIONAL_WORDS)) {
     if (!sections.has(prayer.category)) sections.set(prayer.category, { category: prayer.category, prayers: [] });
     sections.get(prayer.category).prayers.push(prayer);
   }

@@ -13,9 +13,12 @@ const index = getPrayerIndex(prayers, new Map(catalog.deities.map((deity) => [de
 
 const findIds = (query) => searchPrayers(index, query).flatMap((section) => section.prayers.map(({ id }) => id));
 
-test.each(['shiv', 'siva', 'Śiva', 'शिव', ' SHIVA ', 'mahadev'])('"%s" finds the Shiv Aarti and Chalisa', (query) => {
-  expect(findIds(query)).toEqual(expect.arrayContaining(['shiv-aarti', 'shiv-chalisa']));
-});
+test.each(['shiv', 'siva', 'Śiva', 'शिव', ' SHIVA ', 'mahadev', 'lord shiva'])(
+  '"%s" finds the Shiv Aarti and Chalisa',
+  (query) => {
+    expect(findIds(query)).toEqual(expect.arrayContaining(['shiv-aarti', 'shiv-chalisa']));
+  },
+);
 
 test.each([
   ['laxmi arti', 'lakshmi-aarti'],
@@ -31,6 +34,15 @@ test.each([
   ['sankat mochan', 'sankatmochan-hanuman-ashtak'],
   ['kṛṣṇa chalisa', 'krishna-chalisa'],
   ['sarasvati arti', 'saraswati-aarti'],
+  ['shri ganesh aarti', 'ganesh-aarti'],
+  ['श्री गणेश जी की आरती', 'ganesh-aarti'],
+  ['hanuman chalisa in hindi', 'hanuman-chalisa'],
+  ['shiv tandav strotam', 'shiva-tandava-stotram'],
+  ['mahamritunjay jaap', 'mahamrityunjaya-mantra'],
+  ['mahamrutyunjay', 'mahamrityunjaya-mantra'],
+  ['aditya hrudayam', 'aditya-hridayam'],
+  ['krsna chalisa', 'krishna-chalisa'],
+  ['om namah shivaya', 'shiva-panchakshara-stotram'],
   ['bajrang ban', 'bajrang-baan'],
   ['jai ambe gauri', 'durga-aarti'],
   ['namami shamishan', 'rudrashtakam'],
@@ -64,7 +76,7 @@ test('a short word does not match inside other words', () => {
   expect(findIds('ram')).not.toContain('shiva-tandava-stotram');
 });
 
-test.each(['', '   ', '%', '_', '"', "' OR 1=1 --", '🙏', '.*', 'zzzz'])('"%s" finds nothing', (query) => {
+test.each(['', '   ', '%', '_', '"', "' OR 1=1 --", '🙏', '.*', 'zzzz', 'sai baba'])('"%s" finds nothing', (query) => {
   expect(findIds(query)).toEqual([]);
 });
 

@@ -32,13 +32,15 @@ export function createSearchIndex(items, getFields) {
   const getKey = memoize(toPhoneticKey);
   const getWords = memoize(splitWords);
   const getPhraseKeys = memoize((phrase) => serializeKeys(getWords(phrase).map(getKey)));
-  const serializePhrases = (phrases) => phrases.filter(Boolean).map(getPhraseKeys).join('');
+  const serializePhrases = (phrases) => phrases.map(getPhraseKeys).join('');
+  const serializeLiterals = (phrases) => phrases.map((phrase) => `| ${getWords(phrase).join(' ')} |`).join('');
   return items.map((item) => {
     const { names, keywords } = getFields(item);
     const nameKeys = serializePhrases(names);
     return {
       item,
-      literalNames: names.map((name) => `| ${getWords(name).join(' ')} |`).join(''),
+      literalNames: serializeLiterals(names),
+      literalKeywords: serializeLiterals(keywords),
       nameKeys,
       allKeys: nameKeys + serializePhrases(keywords),
     };
@@ -47,24 +49,39 @@ export function createSearchIndex(items, getFields) {
 
 const toPattern = (key) => (dropLeadingA(key).length >= MIN_INFIX_KEY_LENGTH ? dropLeadingA(key) : ` ${key}`);
 
-/** Returns the items that match every word of `query` in any order, best match first. */
-export function searchIndex(index, query) {
-  const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
-  const keys = words.map(toPhoneticKey).filter(Boolean);
-  if (keys.length === 0) return [];
+/** The key of "baba" is "b", which would match every word that begins with that letter. */
+const isKeyTooVague = (word, key) => key.length === 1 && word.length > 3;
 
-  const literalPrefix = ` ${words.join(' ')}`;
-  const wordPatterns = keys.map(toPattern);
+/**
+ * Returns the items that match every word of `query` in any order, best match first. `optionalWords` are ignored,
+ * unless the query has no others.
+ */
+export function searchIndex(index, query, optionalWords = new Set()) {
+  const typedWords = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH)).filter(toPhoneticKey);
+  const requiredWords = typedWords.filter((word) => !optionalWords.has(word));
+  const words = requiredWords.length > 0 ? requiredWords : typedWords;
+  if (words.length === 0) return [];
+  const keys = words.map(toPhoneticKey);
+
+  const literalPrefix = ` ${typedWords.join(' ')}`;
+  const wholePhrase = `|${literalPrefix} |`;
+  const wordPatterns = words.map((word, wordIndex) =>
+    isKeyTooVague(word, keys[wordIndex]) ? word : toPattern(keys[wordIndex]),
+  );
   const joinedPattern = toPattern(keys.reduce(joinKeys));
   const isMatch = (text) => text.includes(joinedPattern) || wordPatterns.every((pattern) => text.includes(pattern));
 
-  /** From 0 to 4: a whole name, whole words of one, the beginning of a word, a name's sound, a keyword's. -1 is no match. */
-  function rankEntry({ literalNames, nameKeys, allKeys }) {
+  /**
+   * From 0 to 4: a whole name, whole words of one or a whole keyword, the beginning of a word, a name's sound, a
+   * keyword's sound. -1 is no match.
+   */
+  function rankEntry({ literalNames, literalKeywords, nameKeys, allKeys }) {
     if (literalNames.includes(literalPrefix)) {
-      if (literalNames.includes(`|${literalPrefix} |`)) return 0;
+      if (literalNames.includes(wholePhrase)) return 0;
       return literalNames.includes(`${literalPrefix} `) ? 1 : 2;
     }
     if (!isMatch(allKeys)) return -1;
+    if (literalKeywords.includes(wholePhrase)) return 1;
     return isMatch(nameKeys) ? 3 : 4;
   }
 
