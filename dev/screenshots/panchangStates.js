@@ -12,7 +12,7 @@ async function readTwoPrayers(app) {
 const showPanchangSection = (key) => ({ path: '/panchang', act: (app) => scrollToText(app, app.t(key)) });
 
 export const panchangStates = {
-  'home-first-day': {},
+  'home-first-day': { act: (app) => app.waitForText(app.t('home.beginWith')) },
   'home-first-day-end': { act: (app) => scrollToText(app, app.t('home.beginWith')) },
   'home-full': { settings: { favouriteDeityId: 'ganesh' }, act: readTwoPrayers },
   'home-before-sunrise': { now: atIst('2027-01-12T04:10'), timezoneId: 'America/Toronto' },
@@ -52,6 +52,7 @@ export const panchangStates = {
     path: '/festival/makar-sankranti',
     act: (app) => scrollToText(app, app.t('festivals.suggestedPrayers')),
   },
+  'festival-panchang': { path: '/festival/diwali', act: (app) => app.pressControl(app.t('festivals.openPanchang')) },
   'festival-two-dates': { path: '/festival/holi' },
 
   'not-found': { path: '/festival/unknown' },

@@ -20,7 +20,9 @@ export function FestivalLink({ festival, overline, subtitle }) {
         <AppText variant="label" color="primary">
           {overline}
         </AppText>
-        <AppText variant="heading">{localize(festival, 'name')}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1.6}>
+          {localize(festival, 'name')}
+        </AppText>
         {subtitle && (
           <AppText variant="caption" color="onSurfaceVariant">
             {subtitle}

@@ -1,12 +1,29 @@
+import { useRoute } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../components/EmptyState';
 import { MiniPlayer } from '../components/MiniPlayer';
 import { NoticeBar } from '../components/NoticeBar';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useLifecycle } from '../stores/hooks';
+import { useTheme } from '../theme';
+
+/** These show at once. The others wait for the stored data, which is noticeable only when a link starts the app. */
+const SCREENS_WITHOUT_LIBRARY = ['Onboarding', 'Home', 'Panchang', 'Festivals', 'CityPicker'];
+
+function ScreenLoading({ hasBackButton }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <>
+      <ScreenHeader hasBackButton={hasBackButton} />
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} style={styles.fill} />
+    </>
+  );
+}
 
 function ScreenFailure({ hasBackButton, onRetry }) {
   const { t } = useTranslation();
@@ -23,8 +40,10 @@ function ScreenFailure({ hasBackButton, onRetry }) {
   );
 }
 
-/** Gives a screen its own error boundary and the notice bar. */
+/** Gives a screen its loading state, its own error boundary and the notice bar. */
 export function ScreenFrame({ hasBackButton, children }) {
+  const route = useRoute();
+  const isReady = useLifecycle((state) => state.status === 'ready') || SCREENS_WITHOUT_LIBRARY.includes(route.name);
   return (
     <View style={styles.fill}>
       <ErrorBoundary
@@ -32,7 +51,7 @@ export function ScreenFrame({ hasBackButton, children }) {
           <ScreenFailure hasBackButton={hasBackButton} onRetry={resetErrorBoundary} />
         )}
       >
-        {children}
+        {isReady ? children : <ScreenLoading hasBackButton={hasBackButton} />}
       </ErrorBoundary>
       <NoticeBar />
     </View>

@@ -39,11 +39,10 @@ export function createCollectionsStore({ database, createUuid, noticeStore }) {
     }
 
     return {
-      isLoaded: false,
       /** `[{ id, name, prayerIds }]`. An id stays when its prayer leaves the catalog. */
       collections: [],
 
-      load: async () => set({ collections: await service.list(), isLoaded: true }),
+      load: async () => set({ collections: await service.list() }),
 
       createCollection: (name, prayerIds = []) =>
         saveWithName({ id: createUuid(), prayerIds: [...new Set(prayerIds)] }, name),

@@ -79,7 +79,7 @@ export function createPlaybackStore(dependencies) {
         const stored = await record.load();
         const restored = { ...stored, ...filterQueue(stored, hasAudio) };
         const { audioPath = null, durationSec = 0 } = findPrayer(selectCurrentPrayerId(restored)) ?? {};
-        if (get().queue.length === 0) set({ ...restored, audioPath, durationSec });
+        set({ ...restored, audioPath, durationSec });
       },
     };
   });

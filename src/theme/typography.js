@@ -24,7 +24,7 @@ export const typography = {
 };
 
 /** Caps on the system text scale. As on both platforms, large type grows less; other variants grow without limit. */
-export const MAX_FONT_SCALES = { display: 1.3, title: 1.3, heading: 1.5, quote: 1.6 };
+export const MAX_FONT_SCALES = { display: 1.3, title: 1.3, quote: 1.6, quoteSmall: 1.8 };
 
 /** Cap on the system text scale inside grids and bars whose cells cannot grow. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;

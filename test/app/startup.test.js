@@ -61,6 +61,11 @@ describe('a link', () => {
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
   });
 
+  test('shows that the library is opening, rather than "not found"', async () => {
+    await renderApp({ url: 'nityadeep://prayer/shiv-aarti', openDatabase: () => new Promise(() => {}) });
+    expect(screen.getByLabelText('Opening your library')).toBeVisible();
+  });
+
   test('has Home behind it', async () => {
     await renderApp({ url: 'nityadeep://prayer/shiv-aarti' });
     await goBack();

@@ -12,7 +12,7 @@ export function createMemoryStorage(entries = {}) {
   };
 }
 
-export function createFakeNetwork(isOnline = true) {
+function createFakeNetwork(isOnline = true) {
   const listeners = new Set();
   return {
     isOnline: async () => isOnline,

@@ -13,12 +13,11 @@ import { CollectionItems } from './CollectionItems';
 export function CollectionDetailScreen({ navigation, route }) {
   const { collectionId } = route.params;
   const { t } = useTranslation();
-  const isLoaded = useCollections((state) => state.isLoaded);
   const collection = useCollections((state) => state.collections.find(({ id }) => id === collectionId));
   const deleteCollection = useCollections((state) => state.deleteCollection);
   const [openDialog, setOpenDialog] = useState(null);
   const [isDeleted, setIsDeleted] = useState(false);
-  if (!collection) return isLoaded && !isDeleted ? <NotFound /> : <ScreenHeader hasBackButton />;
+  if (!collection) return isDeleted ? null : <NotFound />;
 
   const closeDialog = () => setOpenDialog(null);
   const addPrayers = () => navigation.navigate('PrayerPicker', { collectionId });

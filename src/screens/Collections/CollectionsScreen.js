@@ -15,7 +15,6 @@ import { SuggestedCollections } from './SuggestedCollections';
 
 export function CollectionsScreen({ navigation }) {
   const { t } = useTranslation();
-  const isLoaded = useCollections((state) => state.isLoaded);
   const collections = useCollections((state) => state.collections);
   const sections = useMemo(() => [{ items: collections }], [collections]);
   const [isNaming, setIsNaming] = useState(false);
@@ -32,14 +31,13 @@ export function CollectionsScreen({ navigation }) {
           onPress={() => navigation.navigate('Downloads')}
         />
       </ScreenHeader>
-      {collections.length > 0 && (
+      {collections.length > 0 ? (
         <SectionedList
           sections={sections}
           renderRow={(collection) => <CollectionRow collection={collection} onOpen={openCollection} />}
           ListHeaderComponent={<Button variant="outlined" {...createAction} style={styles.createButton} />}
         />
-      )}
-      {collections.length === 0 && isLoaded && (
+      ) : (
         <EmptyState title={t('collections.empty.title')} message={t('collections.empty.message')} action={createAction}>
           <SuggestedCollections onCreated={openCollection} />
         </EmptyState>

@@ -44,7 +44,6 @@ export function DownloadsScreen({ navigation }) {
   const { t } = useTranslation();
   const downloadsByPrayerId = useDownloads((state) => state.downloadsByPrayerId);
   const usedBytes = useDownloads(selectUsedBytes);
-  const isLoaded = useDownloads((state) => state.isLoaded);
   const removeDownloads = useDownloads((state) => state.removeDownloads);
   const prayersById = useLibrary((state) => state.prayersById);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -73,13 +72,12 @@ export function DownloadsScreen({ navigation }) {
           />
         )}
       </ScreenHeader>
-      {prayerIds.length > 0 && (
+      {prayerIds.length > 0 ? (
         <SectionedList
           sections={sections}
           renderRow={({ prayer, bytes }) => <DownloadRow prayer={prayer} bytes={bytes} />}
         />
-      )}
-      {prayerIds.length === 0 && isLoaded && (
+      ) : (
         <EmptyState
           icon="tray-arrow-down"
           title={t('downloads.empty.title')}

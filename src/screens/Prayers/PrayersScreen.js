@@ -38,7 +38,7 @@ export function PrayersScreen({ navigation }) {
               trailing={
                 <>
                   <AppText variant="caption" color="onSurfaceVariant">
-                    {countPrayers(groupId) || ''}
+                    {countPrayers(groupId)}
                   </AppText>
                   <Chevron />
                 </>

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { DownloadButton } from '../../components/DownloadButton';
 import { FontScaleButtons } from '../../components/FontScaleButtons';
 import { IconButton } from '../../components/IconButton';
-import { LoadingState } from '../../components/LoadingState';
 import { NotFound } from '../../components/NotFound';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePrayer } from '../../hooks/usePrayer';
@@ -25,7 +24,6 @@ export function ReaderScreen({ navigation, route }) {
   const { prayerId } = route.params;
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const isLoaded = useLibrary((state) => state.isLoaded);
   const isInLibrary = useLibrary((state) => state.prayersById.has(prayerId));
   const recordOpening = useLibrary((state) => state.recordOpening);
   const prayer = usePrayer(prayerId);
@@ -36,7 +34,7 @@ export function ReaderScreen({ navigation, route }) {
     if (isInLibrary) recordOpening(prayerId);
   }, [isInLibrary, prayerId, recordOpening]);
 
-  if (isLoaded && !isInLibrary) return <NotFound subject="prayer" />;
+  if (!isInLibrary) return <NotFound subject="prayer" />;
   return (
     <>
       {isFocused && <KeepAwake />}
@@ -51,7 +49,6 @@ export function ReaderScreen({ navigation, route }) {
         {prayer?.audioPath && <DownloadButton prayerId={prayerId} />}
       </ScreenHeader>
       {prayer && <PrayerText key={prayerId} prayer={prayer} />}
-      {!isLoaded && <LoadingState />}
       {isSheetOpen && <AddToCollectionSheet prayerId={prayerId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
