@@ -7,9 +7,9 @@ const SAMPLE_PATH = '/catalog/audio/sample.mp3';
 
 let host;
 
-const get = (path, options) => fetch(host.url + path, options);
-const getJson = async (path) => (await get(path)).json();
-const getBytes = async (path, options) => Buffer.from(await (await get(path, options)).arrayBuffer());
+const requestPath = (path, options) => fetch(host.url + path, options);
+const getJson = async (path) => (await requestPath(path)).json();
+const getBytes = async (path, options) => Buffer.from(await (await requestPath(path, options)).arrayBuffer());
 const postSwitches = (body) => fetch(`${host.url}/switches`, { method: 'POST', body });
 
 beforeEach(async () => {
@@ -56,7 +56,7 @@ describe('audio', () => {
   test('resumes from the offset in a Range header', async () => {
     const mp3 = await getBytes(SAMPLE_PATH);
 
-    const response = await get(SAMPLE_PATH, { headers: { Range: 'bytes=1000-' } });
+    const response = await requestPath(SAMPLE_PATH, { headers: { Range: 'bytes=1000-' } });
 
     expect(response.status).toBe(206);
     expect(response.headers.get('Content-Range')).toBe(`bytes 1000-${mp3.length - 1}/${mp3.length}`);
@@ -64,11 +64,11 @@ describe('audio', () => {
   });
 
   test('answers 416 to a range beyond the file', async () => {
-    expect((await get(SAMPLE_PATH, { headers: { Range: 'bytes=9000000-' } })).status).toBe(416);
+    expect((await requestPath(SAMPLE_PATH, { headers: { Range: 'bytes=9000000-' } })).status).toBe(416);
   });
 
   test('answers 404 to an outdated file name', async () => {
-    expect((await get('/catalog/audio/gayatri-mantra-000000000000.mp3')).status).toBe(404);
+    expect((await requestPath('/catalog/audio/gayatri-mantra-000000000000.mp3')).status).toBe(404);
   });
 });
 
@@ -80,7 +80,7 @@ describe('public holidays', () => {
   });
 
   test('answers 204 for a year without records', async () => {
-    expect((await get('/api/v3/PublicHolidays/2031/IN')).status).toBe(204);
+    expect((await requestPath('/api/v3/PublicHolidays/2031/IN')).status).toBe(204);
   });
 });
 
@@ -88,7 +88,7 @@ describe('switches', () => {
   test.each([204, 404, 500])('status answers %i with an empty body', async (status) => {
     host.configure({ status });
 
-    const response = await get(MANIFEST_PATH);
+    const response = await requestPath(MANIFEST_PATH);
 
     expect([response.status, await response.text()]).toEqual([status, '']);
   });
@@ -96,13 +96,13 @@ describe('switches', () => {
   test('body replaces the reply', async () => {
     host.configure({ body: '<html>' });
 
-    expect(await (await get(MANIFEST_PATH)).text()).toBe('<html>');
+    expect(await (await requestPath(MANIFEST_PATH)).text()).toBe('<html>');
   });
 
   test('delayMs holds a request while a later one completes', async () => {
     host.configure({ delayMs: 600_000, faultCount: 1 });
     const sendRequest = () =>
-      get(SAMPLE_PATH).then(
+      requestPath(SAMPLE_PATH).then(
         () => 'answered',
         () => 'disconnected',
       );
@@ -117,7 +117,7 @@ describe('switches', () => {
   test('bodyDelayMs sends the first half of the body and holds the rest', async () => {
     host.configure({ body: 'abcdef', bodyDelayMs: 600_000 });
 
-    const { value } = await (await get(MANIFEST_PATH)).body.getReader().read();
+    const { value } = await (await requestPath(MANIFEST_PATH)).body.getReader().read();
 
     expect(Buffer.from(value).toString()).toBe('abc');
   });
@@ -125,7 +125,7 @@ describe('switches', () => {
   test.each([0, 1000])('dropAfterBytes %i ends the connection after the headers', async (dropAfterBytes) => {
     host.configure({ dropAfterBytes });
 
-    const response = await get(SAMPLE_PATH);
+    const response = await requestPath(SAMPLE_PATH);
 
     await expect(response.arrayBuffer()).rejects.toThrow('terminated');
   });
@@ -133,7 +133,11 @@ describe('switches', () => {
   test('faultCount limits the fault to the next requests', async () => {
     host.configure({ status: 500, faultCount: 2 });
 
-    const responses = [await get(MANIFEST_PATH), await get(MANIFEST_PATH), await get(MANIFEST_PATH)];
+    const responses = [
+      await requestPath(MANIFEST_PATH),
+      await requestPath(MANIFEST_PATH),
+      await requestPath(MANIFEST_PATH),
+    ];
 
     expect(responses.map(({ status }) => status)).toEqual([500, 500, 200]);
   });
@@ -143,13 +147,13 @@ describe('switches', () => {
 
     host.configure({});
 
-    expect((await get(MANIFEST_PATH)).status).toBe(200);
+    expect((await requestPath(MANIFEST_PATH)).status).toBe(200);
   });
 
   test('POST /switches sets them', async () => {
     await postSwitches('{"status":503}');
 
-    expect((await get(MANIFEST_PATH)).status).toBe(503);
+    expect((await requestPath(MANIFEST_PATH)).status).toBe(503);
   });
 
   test('POST /switches refuses an unknown switch by name', async () => {
@@ -162,13 +166,13 @@ describe('switches', () => {
 test('allows a preflight from any origin, also during a fault', async () => {
   host.configure({ status: 500 });
 
-  const response = await get(SAMPLE_PATH, { method: 'OPTIONS' });
+  const response = await requestPath(SAMPLE_PATH, { method: 'OPTIONS' });
 
   expect([response.status, response.headers.get('Access-Control-Allow-Origin')]).toEqual([204, '*']);
 });
 
 test('logs the method, path and headers of a request', async () => {
-  await get('/unknown?page=2', { headers: { Range: 'bytes=5-' } });
+  await requestPath('/unknown?page=2', { headers: { Range: 'bytes=5-' } });
 
   expect(host.requests).toMatchObject([{ method: 'GET', path: '/unknown?page=2', headers: { range: 'bytes=5-' } }]);
 });

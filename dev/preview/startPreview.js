@@ -35,7 +35,7 @@ export async function startPreview({ isProduction = false } = {}) {
   const url = `http://localhost:${port}`;
   let browser;
 
-  async function close() {
+  async function closePreview() {
     expo.kill();
     await Promise.all([browser?.close(), host.close()]);
   }
@@ -44,8 +44,8 @@ export async function startPreview({ isProduction = false } = {}) {
     browser = await launchChromium();
     await waitUntilBundled(url, expo);
   } catch (error) {
-    await close();
+    await closePreview();
     throw error;
   }
-  return { url, host, browser, close };
+  return { url, host, browser, close: closePreview };
 }

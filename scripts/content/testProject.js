@@ -39,7 +39,8 @@ const computeFestivalDates = (year) => [{ festivalId: 'diwali', date: `${year}-1
 export function createTestProject() {
   const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'content-'));
   const resolvePath = (filePath) => path.join(rootDirectory, filePath);
-  const generate = (canSynthesize) => generateOutputs(rootDirectory, { computeFestivalDates, canSynthesize });
+  const generateProjectOutputs = (canSynthesize) =>
+    generateOutputs(rootDirectory, { computeFestivalDates, canSynthesize });
 
   const project = {
     rootDirectory,
@@ -52,10 +53,10 @@ export function createTestProject() {
     writeYaml: (filePath, value) => project.writeFile(filePath, YAML.stringify(value)),
     writePrayer: (id, fields) => project.writeYaml(`content/prayers/${id}.yaml`, { ...PRAYER, ...fields }),
     remove: (filePath) => fs.rmSync(resolvePath(filePath), { recursive: true }),
-    check: async () => checkOutputs(rootDirectory, await generate(false)),
+    check: async () => checkOutputs(rootDirectory, await generateProjectOutputs(false)),
     /** Runs the build and resolves to the generated catalog. */
     async build() {
-      writeOutputs(rootDirectory, await generate(true));
+      writeOutputs(rootDirectory, await generateProjectOutputs(true));
       return project.readJson('src/data/catalog.json');
     },
   };

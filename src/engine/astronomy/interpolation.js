@@ -1,15 +1,8 @@
 import { MS_PER_DAY } from '../istDate';
+import { memoizeByKey } from '../memoizeByKey';
 
 // Days from the start of the interpolated day, nearest first. Eight nodes follow the Moon to 0.05″.
 const NODE_OFFSETS_DAYS = [0, 1, -1, 2, -2, 3, -3, 4];
-
-function memoize(compute) {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key);
-  };
-}
 
 /** Returns the coefficients of Newton's form of the polynomial through the nodes (Abramowitz and Stegun, 25.2.26). */
 function getDividedDifferences(nodeValues) {
@@ -36,8 +29,8 @@ function evaluateNewtonForm(differences, offsetDays) {
  * The grid is fixed, so the result depends on the instant alone and consecutive days share their boundaries exactly.
  */
 export function interpolateDaily(getValue) {
-  const getSample = memoize((epochDay) => getValue(epochDay * MS_PER_DAY));
-  const getDifferences = memoize((epochDay) =>
+  const getSample = memoizeByKey((epochDay) => getValue(epochDay * MS_PER_DAY));
+  const getDifferences = memoizeByKey((epochDay) =>
     getDividedDifferences(NODE_OFFSETS_DAYS.map((offsetDays) => getSample(epochDay + offsetDays))),
   );
   return (instantMs) => {

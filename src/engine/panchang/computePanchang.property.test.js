@@ -3,13 +3,19 @@ import { computePanchang, computeTithiCalendar } from '..';
 import { addDays, getIstDate } from '../istDate';
 
 const dates = fc.integer({ min: 0, max: 22_270 }).map((dayCount) => addDays('2000-01-01', dayCount));
-const degrees = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
+const createDegreesArbitrary = (min, max) =>
+  fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
 
 // East of 130° and west of -130°, sunrise can fall at IST midnight, where a date has none or two.
 function assertForAnyDay(check) {
-  const property = fc.property(dates, degrees(-60, 60), degrees(-130, 130), (date, lat, lon) => {
-    check(computePanchang(date, lat, lon), lat, lon);
-  });
+  const property = fc.property(
+    dates,
+    createDegreesArbitrary(-60, 60),
+    createDegreesArbitrary(-130, 130),
+    (date, lat, lon) => {
+      check(computePanchang(date, lat, lon), lat, lon);
+    },
+  );
   fc.assert(property, { seed: 108, numRuns: 60 });
 }
 

@@ -140,9 +140,9 @@ describe('input', () => {
     [['2026-06-21', 78, 15], 'lat must have a sunrise and a sunset on 2026-06-21, received 78'],
     [['2026-03-18', 90, 0], 'lat must have a sunrise and a sunset on 2026-03-18, received 90'],
   ])('rejects %p', (parameters, expectedMessage) => {
-    const compute = () => computePanchang(...parameters);
+    const computeDay = () => computePanchang(...parameters);
 
-    expect(compute).toThrow(RangeError);
-    expect(compute).toThrow(expectedMessage);
+    expect(computeDay).toThrow(RangeError);
+    expect(computeDay).toThrow(expectedMessage);
   });
 });

@@ -1,3 +1,4 @@
+import { memoizeByKey } from '../../engine/memoizeByKey';
 import { splitWords, toPhoneticKey } from './phoneticKey';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -22,16 +23,11 @@ function serializeKeys(keys) {
   }, '');
 }
 
-function memoize(computeValue) {
-  const cache = new Map();
-  return (key) => cache.get(key) ?? cache.set(key, computeValue(key)).get(key);
-}
-
 /** `getFields(item)` returns `{ names, keywords }`, two lists of phrases. Matches in names rank first. */
 export function createSearchIndex(items, getFields) {
-  const getKey = memoize(toPhoneticKey);
-  const getWords = memoize(splitWords);
-  const getPhraseKeys = memoize((phrase) => serializeKeys(getWords(phrase).map(getKey)));
+  const getKey = memoizeByKey(toPhoneticKey);
+  const getWords = memoizeByKey(splitWords);
+  const getPhraseKeys = memoizeByKey((phrase) => serializeKeys(getWords(phrase).map(getKey)));
   const serializePhrases = (phrases) => phrases.map(getPhraseKeys).join('');
   const serializeLiterals = (phrases) => phrases.map((phrase) => `| ${getWords(phrase).join(' ')} |`).join('');
   return items.map((item) => {
