@@ -16,7 +16,8 @@ const createPhoneProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also waits for Babel.
+  testTimeout: 180_000,
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),
