@@ -25,7 +25,7 @@ export const createNewerManifest = (changes) => ({ version: BUNDLED_VERSION + 1,
 export function createJsonFetch(value) {
   return jest.fn(async () => {
     const chunks = [new TextEncoder().encode(JSON.stringify(value))];
-    const read = async () => ({ done: chunks.length === 0, value: chunks.pop() });
-    return { ok: true, status: 200, headers: new Map(), body: { getReader: () => ({ read }) } };
+    const readChunk = async () => ({ done: chunks.length === 0, value: chunks.pop() });
+    return { ok: true, status: 200, headers: new Map(), body: { getReader: () => ({ read: readChunk }) } };
   });
 }

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../istDate';
 import { getAltitudeDegrees, toEquatorial } from './coordinates';
-import { modulo, toSignedDegrees } from './math';
+import { computeModulo, toSignedDegrees } from './math';
 import { findRoot } from './rootFinding';
 import { getJulianCenturies, getMeanSiderealDegrees, J2000_MS } from './time';
 
@@ -43,7 +43,7 @@ export function createHorizon(body, getLongitudeDegrees, lat, lon) {
     const getSignedAltitudeDegrees = (instantMs) => direction * getUpperLimbAltitudeDegrees(instantMs);
     // The mean transit can precede the true one, so the search begins one transit early.
     const earliestIndex = Math.floor(((startMs - J2000_MS) / msPerHourAngleDegree + hourAngleAtJ2000Degrees) / 180) - 1;
-    for (let index = earliestIndex + modulo(earliestIndex + transitParity, 2); ; index += 2) {
+    for (let index = earliestIndex + computeModulo(earliestIndex + transitParity, 2); ; index += 2) {
       const bracketEndMs = getTransitMs(index + 1);
       if (bracketEndMs < startMs) continue;
       const bracketStartMs = getTransitMs(index);

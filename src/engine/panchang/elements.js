@@ -1,4 +1,4 @@
-import { modulo } from '../astronomy/math';
+import { computeModulo } from '../astronomy/math';
 import { getAyanamsaDegrees } from '../astronomy/precession';
 import { findCrossing } from '../astronomy/rootFinding';
 import { getJulianCenturies } from '../astronomy/time';
@@ -31,7 +31,7 @@ export function getSegmentIndex(ephemeris, element, instantMs) {
   return Math.floor((element.getDegrees(ephemeris, instantMs) * element.count) / 360);
 }
 
-export const getSegmentNumber = (element, index) => modulo(index, element.count) + 1;
+export const getSegmentNumber = (element, index) => computeModulo(index, element.count) + 1;
 
 export function findSegmentStart(ephemeris, element, index, nearMs) {
   return findCrossing((instantMs) => element.getDegrees(ephemeris, instantMs), (index * 360) / element.count, nearMs);

@@ -1,4 +1,4 @@
-import { modulo, RADIANS_PER_DEGREE } from '../astronomy/math';
+import { computeModulo, RADIANS_PER_DEGREE } from '../astronomy/math';
 import { getElongationDegrees } from './elements';
 
 /**
@@ -6,6 +6,6 @@ import { getElongationDegrees } from './elements';
  * taken as 180° minus the elongation, which is within 0.003.
  */
 export function computeMoonPhase(ephemeris, instantMs) {
-  const elongationDegrees = modulo(getElongationDegrees(ephemeris, instantMs), 360);
+  const elongationDegrees = computeModulo(getElongationDegrees(ephemeris, instantMs), 360);
   return { elongationDegrees, illuminatedFraction: (1 - Math.cos(elongationDegrees * RADIANS_PER_DEGREE)) / 2 };
 }
